@@ -1,0 +1,37 @@
+const ESM_PACKAGES =
+  'react-native|@react-native|expo|@expo|standard-navigation|@rnmapbox|@shopify/flash-list|@gorhom';
+
+const phone = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/tests/app/**/*.test.ts?(x)'],
+  resolver: 'react-native-reanimated/jest/resolver',
+  setupFiles: ['<rootDir>/tests/app/support/jest-setup.js'],
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${ESM_PACKAGES}))`,
+    '/node_modules/react-native-reanimated/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+});
+
+const node = (displayName, ...folders) => ({
+  displayName,
+  testEnvironment: 'node',
+  testMatch: folders.map((folder) => `<rootDir>/${folder}/**/*.test.ts`),
+  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  transform: { '\\.ts$': '<rootDir>/tests/support/node-transform.cjs' },
+});
+
+export default {
+  testTimeout: 120_000,
+  projects: [
+    node('unit', 'src', 'scripts'),
+    node('server', 'server', 'tests/server'),
+    phone('ios'),
+    phone('android'),
+    node('browser', 'tests/browser'),
+    node('release', 'tests/release'),
+    node('real-data', 'tests/real-data'),
+  ],
+};
