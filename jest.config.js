@@ -1,5 +1,5 @@
 const ESM_PACKAGES =
-  'react-native|@react-native|expo|@expo|standard-navigation|@rnmapbox|@shopify/flash-list|@gorhom';
+  'react-native|@react-native|expo|@expo|standard-navigation|@rnmapbox|@shopify/flash-list|@gorhom|fast-check|pure-rand';
 
 const phone = (platform) => ({
   displayName: platform,
@@ -20,7 +20,8 @@ const node = (displayName, ...folders) => ({
   testEnvironment: 'node',
   testMatch: folders.map((folder) => `<rootDir>/${folder}/**/*.test.ts`),
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
-  transform: { '\\.ts$': '<rootDir>/tests/support/node-transform.cjs' },
+  transform: { '\\.[jt]s$': '<rootDir>/tests/support/node-transform.cjs' },
+  transformIgnorePatterns: ['/node_modules/(?!(fast-check|pure-rand)/)'],
 });
 
 export default {
