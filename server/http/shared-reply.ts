@@ -1,0 +1,65 @@
+import { hash } from 'node:crypto';
+import { gzipSync } from 'node:zlib';
+
+import { negotiate } from '@fastify/accept-negotiator';
+import type { FastifyReply, FastifyRequest } from 'fastify';
+
+import { SECOND_MS } from '../../src/config/durations.ts';
+import type { Clock } from '../context.ts';
+
+const ENCODINGS = ['gzip'];
+
+export interface SharedReplyOptions {
+  now: Clock;
+  /** The reply is built again when this one's revision changes, or at `expiresMs`. */
+  source: { readonly revision: number };
+  build: (now: Date) => { body: unknown; expiresMs: number };
+  /** How long a CDN may answer by itself. Browsers and phones always ask, and mostly get a 304. */
+  cdnMaxAgeMs: number;
+  sample: boolean;
+}
+
+/** A handler for a reply that is the same for everyone, serialised and compressed once per change. */
+export function sharedReply(
+  options: SharedReplyOptions,
+): (request: FastifyRequest, reply: FastifyReply) => void {
+  const cacheControl = options.sample
+    ? 'private, no-cache'
+    : `public, max-age=0, s-maxage=${options.cdnMaxAgeMs / SECOND_MS}, must-revalidate`;
+
+  function encode(now: Date) {
+    const { body, expiresMs } = options.build(now);
+    const plain = Buffer.from(JSON.stringify(body));
+    const tag = `"${hash('sha256', plain, 'base64url').slice(0, 22)}"`;
+    // Weak, because both encodings share it.
+    const unchangedHeaders = { etag: `W/${tag}`, 'cache-control': cacheControl, vary: 'accept-encoding' };
+    const headers = { ...unchangedHeaders, 'content-type': 'application/json; charset=utf-8' };
+    return {
+      revision: options.source.revision,
+      builtMs: now.getTime(),
+      expiresMs,
+      tag,
+      unchangedHeaders,
+      plain: { headers, bytes: plain },
+      gzip: { headers: { ...headers, 'content-encoding': 'gzip' }, bytes: gzipSync(plain, { level: 9 }) },
+    };
+  }
+
+  let cached: ReturnType<typeof encode> | undefined;
+
+  return (request, reply) => {
+    const now = options.now();
+    const nowMs = now.getTime();
+    if (cached?.revision !== options.source.revision || nowMs >= cached.expiresMs || nowMs < cached.builtMs) {
+      cached = encode(now);
+    }
+
+    if (request.headers['if-none-match']?.includes(cached.tag)) {
+      reply.code(304).headers(cached.unchangedHeaders).send();
+      return;
+    }
+    const gzip = negotiate(request.headers['accept-encoding'] ?? '', ENCODINGS) !== null;
+    const { headers, bytes } = gzip ? cached.gzip : cached.plain;
+    reply.headers(headers).send(bytes);
+  };
+}
