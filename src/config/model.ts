@@ -22,6 +22,7 @@ export const REPORT_TYPES = [
   'NO_JELLYFISH',
 ] as const;
 export type ReportType = (typeof REPORT_TYPES)[number];
+export type WarningType = 'FLAG_RED' | 'FLAG_JELLYFISH' | 'JELLYFISH_SEEN';
 
 export const SOURCES = ['wind', 'waves', 'sightings'] as const;
 export type Source = (typeof SOURCES)[number];
@@ -87,8 +88,8 @@ export interface ReasonParams {
   SEASON: { month: number; peak: boolean };
   /** Describes the strongest sighting; `daysAgo` is its real age today, whichever day is being read. */
   SIGHTING: { taxon: string; km: number; daysAgo: number; others: number };
-  /** Describes the newest of the `count` reports that decide the level. */
-  REPORT: { type: ReportType; minutesAgo: number; count: number; effect: 'RAISED' | 'KEPT' | 'LOWERED' };
+  /** Describes the newest of the reports that decide the level. */
+  REPORT: { type: WarningType | 'NO_JELLYFISH'; minutesAgo: number; effect: 'RAISED' | 'KEPT' | 'LOWERED' };
 }
 
 export type ReasonKind = keyof ReasonParams;

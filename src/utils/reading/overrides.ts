@@ -1,11 +1,19 @@
 import { MINUTE_MS } from '../../config/durations.ts';
-import type { Level, Reading, ReasonParams, Report, ReportType } from '../../config/model.ts';
+import type {
+  IsoTime,
+  Level,
+  Reading,
+  ReasonParams,
+  Report,
+  ReportType,
+  WarningType,
+} from '../../config/model.ts';
 import { REPORT_RULES } from '../../config/rules.ts';
 import { ageMs } from '../age.ts';
 
 const ONE_STEP_LOWER: Partial<Record<Level, Level>> = { ELEVATED: 'WATCH', WATCH: 'LOW' };
 
-export function isWarning(type: ReportType): boolean {
+export function isWarning(type: ReportType): type is WarningType {
   return REPORT_RULES.warningTypes.includes(type);
 }
 
@@ -33,29 +41,23 @@ export function activeReportsByBeach(reports: readonly Report[], now: Date): Map
 export function withReports(reading: Reading, active: readonly Report[], now: Date): Reading {
   function overridden(
     level: Level,
-    newest: Report,
-    count: number,
-    effect: ReasonParams['REPORT']['effect'],
+    since: IsoTime,
+    told: Omit<ReasonParams['REPORT'], 'minutesAgo'>,
   ): Reading {
-    const minutesAgo = Math.floor(ageMs(newest.createdAt, now) / MINUTE_MS);
-    const params = { type: newest.type, minutesAgo, count, effect };
+    const params = { ...told, minutesAgo: Math.floor(ageMs(since, now) / MINUTE_MS) };
     return { ...reading, level, reasons: [{ kind: 'REPORT', points: 0, params }, ...reading.reasons] };
   }
 
-  const warnings = active.filter((report) => isWarning(report.type));
-  if (warnings[0]) {
-    return overridden(
-      'ELEVATED',
-      warnings[0],
-      warnings.length,
-      reading.level === 'ELEVATED' ? 'KEPT' : 'RAISED',
-    );
+  for (const { type, createdAt } of active) {
+    if (!isWarning(type)) continue;
+    return overridden('ELEVATED', createdAt, {
+      type,
+      effect: reading.level === 'ELEVATED' ? 'KEPT' : 'RAISED',
+    });
   }
 
   const allClears = active.filter((report) => report.type === 'NO_JELLYFISH');
   const lower = ONE_STEP_LOWER[reading.level];
-  if (lower && allClears[0] && allClears.length >= REPORT_RULES.allClearsToLower) {
-    return overridden(lower, allClears[0], allClears.length, 'LOWERED');
-  }
-  return reading;
+  if (!lower || allClears.length < REPORT_RULES.allClearsToLower) return reading;
+  return overridden(lower, allClears[0]!.createdAt, { type: 'NO_JELLYFISH', effect: 'LOWERED' });
 }
