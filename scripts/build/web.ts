@@ -1,0 +1,47 @@
+import { createHash } from 'node:crypto';
+import { existsSync, globSync, readFileSync, renameSync, rmSync, statSync, writeFileSync } from 'node:fs';
+import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
+
+import { expoExport, filesUnder, inlinedDigest } from './expo-export.ts';
+
+const WEB_DIR = 'dist/web';
+const DIGEST_FILE = 'dist/web.sha256';
+const INPUTS = [
+  '{src,assets,public,scripts/build}/**',
+  '{index.ts,app.*,babel.config.*,metro.config.*,tsconfig.json,package.json,package-lock.json}',
+  '.env*',
+];
+const COMPRESSIBLE = /\.(js|css|html|json|svg|ttf|otf|ico)$/;
+
+function inputsDigest(): string {
+  const digest = createHash('sha256').update(inlinedDigest(process.env));
+  for (const file of globSync(INPUTS).sort()) {
+    if (statSync(file).isFile() && !/\.test\.tsx?$/.test(file))
+      digest.update(file).update(readFileSync(file));
+  }
+  return digest.digest('hex');
+}
+
+function precompress(file: string): void {
+  const bytes = readFileSync(file);
+  writeFileSync(`${file}.gz`, gzipSync(bytes, { level: 9 }));
+  writeFileSync(`${file}.br`, brotliCompressSync(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }));
+}
+
+const digest = inputsDigest();
+const built = existsSync(`${WEB_DIR}/index.html`) && existsSync(DIGEST_FILE);
+
+if (built && readFileSync(DIGEST_FILE, 'utf8') === digest) {
+  console.error('The web app is up to date.');
+} else {
+  console.error('Building the web app, which takes about a minute the first time…');
+  // Built aside, so that a server which is running never sees half of it.
+  const nextDir = `${WEB_DIR}-${process.pid}`;
+  process.on('exit', () => rmSync(nextDir, { recursive: true, force: true }));
+  expoExport(['--platform', 'web', '--output-dir', nextDir]);
+  for (const file of filesUnder(nextDir)) if (COMPRESSIBLE.test(file)) precompress(file);
+
+  rmSync(WEB_DIR, { recursive: true, force: true });
+  renameSync(nextDir, WEB_DIR);
+  writeFileSync(DIGEST_FILE, digest);
+}
