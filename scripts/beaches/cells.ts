@@ -3,10 +3,10 @@ import { bearingDeg, distanceM, maxBy, toPoint, toSpot, type Spot } from './plan
 import { clearanceM, openingDeg, openWaterM, shoreWithin, swimOut, type Shore } from './shore.ts';
 
 /** About one step of the wind and wave models' grids: closer cells would repeat each other's values. */
-const REACH_M = 7000;
+const REACH_M = 5500;
 const MIN_CLEARANCE_M = 1500;
 /** A point off a cape sees both of its sides, so a cell must also lie in front of its beaches. */
-const MAX_OFF_AXIS_DEG = 60;
+const MAX_OFF_AXIS_DEG = 45;
 /** More than any cove or harbour offers, so that the view is taken from outside it. */
 const MOUTH_CLEARANCE_M = 500;
 const GRID_STEP_M = 500;

@@ -2,11 +2,10 @@ import type { Beach, Cell, Coast } from '../../src/config/model.ts';
 import { CELL_DECIMALS, chooseCells } from './cells.ts';
 import { lightRing } from './outline.ts';
 import { segmentsOf, toPoint, toSpot } from './plane.ts';
-import { nearestSegment, openingDeg, wadeIn, type Shore } from './shore.ts';
+import { facingDeg, nearestSegment, wadeIn, type Shore } from './shore.ts';
 import { readCurated, readLand, type CuratedBeach, type Land } from './sources.ts';
 
 const RADIUS_M = 300;
-const FACING_HORIZON_M = 500;
 /** A smaller rock shelters no beach. */
 const MIN_SHELTER_M2 = 5000;
 const MIN_DRAWN_M2 = 20_000;
@@ -64,7 +63,7 @@ export function deriveIsland(folder: string): Island {
 
   const beaches = curated.map((beach) => ({
     ...beach,
-    facingDeg: Math.round(openingDeg(shore, shallows.get(beach.id)!, FACING_HORIZON_M)) % 360,
+    facingDeg: Math.round(facingDeg(shore, shallows.get(beach.id)!)) % 360,
     radiusM: RADIUS_M,
     cellId: cells.get(cellOf.get(beach.id)!)!.id,
   }));

@@ -6,6 +6,8 @@ export type Shore = readonly Segment[];
 const ORIGIN: Spot = { x: 0, y: 0 };
 const RAYS_DEG = Array.from({ length: 120 }, (_, index) => index * 3);
 const WADE_M = 10;
+const FACING_HORIZON_M = 500;
+const BEND_M = 80;
 const STROKE_M = 100;
 const SQUARE_M = 20;
 const STROKES_DEG = RAYS_DEG.filter((rayDeg) => rayDeg % 15 === 0);
@@ -67,6 +69,13 @@ export function openingDeg(shore: Shore, start: Spot, horizonM: number): number 
     ORIGIN,
   );
   return bearingDeg(ORIGIN, pull);
+}
+
+/** The way out to sea. At the head of a bent cove that is not in sight, so it is taken from the bend. */
+export function facingDeg(shore: Shore, start: Spot): number {
+  const directDeg = openingDeg(shore, start, FACING_HORIZON_M);
+  const runM = openWaterM(shore, start, directDeg, BEND_M);
+  return runM < BEND_M ? openingDeg(shore, travel(start, directDeg, runM / 2), FACING_HORIZON_M) : directDeg;
 }
 
 /** A spot `clearM` from any land, reached by always swimming on from the most open water found so far. */
