@@ -56,7 +56,7 @@ export function gapM(segment: Segment, spot: Spot): number {
 
 /** The first of the items that share the highest value. */
 export function maxBy<Item>(items: readonly Item[], valueOf: (item: Item) => number): Item {
-  let best = items[0]!;
+  let best = items[0] as Item;
   let bestValue = -Infinity;
   for (const item of items) {
     const value = valueOf(item);
