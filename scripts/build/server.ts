@@ -2,7 +2,8 @@ import { build } from 'esbuild';
 
 import manifest from '../../package.json' with { type: 'json' };
 
-// Node strips no types under node_modules, so the package holds the server as one JavaScript file.
+// Node strips no types under node_modules, so the package needs the server as JavaScript. The checkout's
+// commands run this file too: loading date-fns module by module costs Node two seconds and 200 MB.
 await build({
   entryPoints: ['server/main.ts'],
   outfile: 'dist/server.js',

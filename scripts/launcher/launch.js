@@ -9,19 +9,20 @@ import { isInstalled } from './installed.js';
 const ROOT = resolve(fileURLToPath(import.meta.url), '../../..');
 
 const BUILD_WEB = ['node', 'scripts/build/web.ts'];
-const SERVE = ['node', 'server/main.ts'];
+const BUILD_SERVER = ['node', 'scripts/build/server.ts'];
+const SERVE = ['node', 'dist/server.js'];
 const LINT = [['eslint', '--max-warnings', '0', '.'], ['tsc']];
 // The last flag closes the list of projects, so that a path after it selects test files.
 const jest = (...projects) => ['jest', '--selectProjects', ...projects, '--ci'];
 
 /** Each task's commands, in order. Further arguments go to the last. */
 const TASKS = {
-  start: [BUILD_WEB, SERVE],
-  demo: [BUILD_WEB, [...SERVE, '--demo']],
-  server: [[...SERVE, '--api-only']],
+  start: [BUILD_WEB, BUILD_SERVER, SERVE],
+  demo: [BUILD_WEB, BUILD_SERVER, [...SERVE, '--demo']],
+  server: [BUILD_SERVER, [...SERVE, '--api-only']],
   dev: [['expo', 'start']],
   build: [BUILD_WEB],
-  prepare: [BUILD_WEB, ['node', 'scripts/build/server.ts']],
+  prepare: [BUILD_WEB, BUILD_SERVER],
   'export:native': [['node', 'scripts/build/native.ts']],
   lint: LINT,
   format: [['prettier', '--write', '.']],
@@ -29,7 +30,7 @@ const TASKS = {
   'test:browser': [BUILD_WEB, jest('browser')],
   'test:release': [jest('release')],
   'test:real-data': [jest('real-data')],
-  bench: [['node', 'scripts/bench/run.ts']],
+  bench: [BUILD_SERVER, ['node', 'scripts/bench/run.ts']],
   hindcast: [['node', 'scripts/hindcast.ts']],
   beaches: [['node', 'scripts/beaches/derive.ts']],
 };

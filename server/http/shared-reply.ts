@@ -33,15 +33,23 @@ export function sharedReply(
     const tag = `"${hash('sha256', plain, 'base64url').slice(0, 22)}"`;
     // Weak, because both encodings share it.
     const unchangedHeaders = { etag: `W/${tag}`, 'cache-control': cacheControl, vary: 'accept-encoding' };
-    const headers = { ...unchangedHeaders, 'content-type': 'application/json; charset=utf-8' };
+    const variant = (bytes: Buffer, encodingHeader = {}) => ({
+      bytes,
+      headers: {
+        ...unchangedHeaders,
+        ...encodingHeader,
+        'content-type': 'application/json; charset=utf-8',
+        'content-length': String(bytes.length),
+      },
+    });
     return {
       revision: options.source.revision,
       builtMs: now.getTime(),
       expiresMs,
       tag,
       unchangedHeaders,
-      plain: { headers, bytes: plain },
-      gzip: { headers: { ...headers, 'content-encoding': 'gzip' }, bytes: gzipSync(plain, { level: 9 }) },
+      plain: variant(plain),
+      gzip: variant(gzipSync(plain, { level: 9 }), { 'content-encoding': 'gzip' }),
     };
   }
 
@@ -54,12 +62,14 @@ export function sharedReply(
       cached = encode(now);
     }
 
+    // These two routes carry nearly all the traffic, and their bytes need nothing more from Fastify.
+    const response = reply.hijack().raw;
     if (request.headers['if-none-match']?.includes(cached.tag)) {
-      reply.code(304).headers(cached.unchangedHeaders).send();
+      response.writeHead(304, cached.unchangedHeaders).end();
       return;
     }
     const gzip = negotiate(request.headers['accept-encoding'] ?? '', ENCODINGS) !== null;
     const { headers, bytes } = gzip ? cached.gzip : cached.plain;
-    reply.headers(headers).send(bytes);
+    response.writeHead(200, headers).end(bytes);
   };
 }
