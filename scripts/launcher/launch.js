@@ -1,4 +1,5 @@
 // Every npm script starts here. It works on Node 20 and before anything is installed.
+// The scripts that serve say `exec`, or npm's shell would keep a SIGTERM from reaching the server.
 import { existsSync } from 'node:fs';
 import { delimiter, join, resolve } from 'node:path';
 import { fileURLToPath } from 'node:url';
@@ -10,7 +11,7 @@ const ROOT = resolve(fileURLToPath(import.meta.url), '../../..');
 
 const BUILD_WEB = ['node', 'scripts/build/web.ts'];
 const BUILD_SERVER = ['node', 'scripts/build/server.ts'];
-const SERVE = ['node', 'dist/server.js'];
+const SERVE = ['node', 'bin/jellyfish-beach-forecast.js'];
 const LINT = [['eslint', '--max-warnings', '0', '.'], ['tsc']];
 // The last flag closes the list of projects, so that a path after it selects test files.
 const jest = (...projects) => ['jest', '--selectProjects', ...projects, '--ci'];
@@ -28,7 +29,7 @@ const TASKS = {
   format: [['prettier', '--write', '.']],
   test: [...LINT, jest('unit', 'server', 'ios', 'android')],
   'test:browser': [BUILD_WEB, jest('browser')],
-  'test:release': [jest('release')],
+  'test:release': [BUILD_WEB, jest('release')],
   'test:real-data': [jest('real-data')],
   bench: [BUILD_SERVER, ['node', 'scripts/bench/run.ts']],
   hindcast: [['node', 'scripts/hindcast.ts']],

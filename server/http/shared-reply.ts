@@ -49,7 +49,7 @@ export function sharedReply(
       tag,
       unchangedHeaders,
       plain: variant(plain),
-      gzip: variant(gzipSync(plain, { level: 9 }), { 'content-encoding': 'gzip' }),
+      gzip: variant(gzipSync(plain), { 'content-encoding': 'gzip' }),
     };
   }
 
