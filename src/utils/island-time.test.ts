@@ -25,7 +25,7 @@ test.each([
 
 test('agrees with Intl at any instant', () => {
   const instants = fc.date({ min: new Date('2018-01-01'), max: new Date('2035-01-01'), noInvalidDate: true });
-  fc.assert(
+  return fc.assert(
     fc.property(instants, (instant) => wallClock(instant) === madrid.format(instant)),
     { seed: 1, numRuns: 500 },
   );

@@ -46,7 +46,7 @@ const scores = (scene) => read(build(scene)).map((reading) => reading.score);
 const always = (...args) => fc.assert(fc.property(...args), { seed: 231, numRuns: 400 });
 
 test('the score is a whole number from 0 to 100, and the shares on screen add up to it', () => {
-  always(scenes, (scene) => {
+  return always(scenes, (scene) => {
     for (const { score, reasons } of read(build(scene))) {
       const shown = wholeShares(reasons).reduce((sum, share) => sum + share, 0);
       expect(Number.isInteger(score) && score >= 0 && score <= 100).toBe(true);
@@ -56,7 +56,7 @@ test('the score is a whole number from 0 to 100, and the shares on screen add up
 });
 
 test('more wind never lowers the score', () => {
-  always(scenes, whole(1, 40), (scene, extraKmh) => {
+  return always(scenes, whole(1, 40), (scene, extraKmh) => {
     const [kmh, ...rest] = scene.values;
     expect(scores({ ...scene, values: [kmh + extraKmh, ...rest] })[0]).toBeGreaterThanOrEqual(
       scores(scene)[0],
@@ -65,7 +65,7 @@ test('more wind never lowers the score', () => {
 });
 
 test('turning beach and weather together changes nothing', () => {
-  always(scenes, bearing, (scene, turnDeg) => {
+  return always(scenes, bearing, (scene, turnDeg) => {
     const [kmh, windDeg, metres, waveDeg] = scene.values;
     const values = [kmh, (windDeg + turnDeg) % 360, metres, waveDeg + turnDeg];
     expect(scores({ ...scene, facingDeg: (scene.facingDeg + turnDeg) % 360, values })).toEqual(scores(scene));
@@ -73,7 +73,7 @@ test('turning beach and weather together changes nothing', () => {
 });
 
 test('input order does not matter', () => {
-  always(scenes, (scene) => {
+  return always(scenes, (scene) => {
     const built = build(scene);
     const reversed = Object.entries(built.inputs).map(([key, list]) => [key, list.toReversed()]);
     expect(read({ ...built, inputs: Object.fromEntries(reversed) })).toEqual(read(built));
@@ -81,7 +81,7 @@ test('input order does not matter', () => {
 });
 
 test('skipping far sightings gives the points that measuring every one would', () => {
-  always(scenes, (scene) => {
+  return always(scenes, (scene) => {
     const built = build(scene);
     for (const { date, reasons } of read(built)) {
       const sum = built.inputs.sightings
