@@ -110,3 +110,31 @@ export interface Reading {
   /** That row's `fetchedAt`: the time that "Reading dated" shows. */
   datedAt: IsoTime | null;
 }
+
+/** A report made on this device. `createdAt` is the time of the tap. */
+export interface OwnReport extends Report {
+  status: (typeof OWN_REPORT_STATUSES)[number];
+  deleteSecretHash: string;
+  /** Erased when the undo window ends. */
+  deleteSecret: string | null;
+  /** A request that got no answer may still have arrived. */
+  mayBeOnServer: boolean;
+}
+
+export const OWN_REPORT_STATUSES = ['QUEUED', 'SENT', 'UNDONE', 'EXPIRED', 'REFUSED'] as const;
+
+export interface FetchedReports {
+  reports: Report[];
+  checkedAt: IsoTime;
+}
+
+export interface Fix extends Point {
+  errorM: number;
+  takenAt: IsoTime;
+}
+
+export type Whereabouts = { kind: 'fix'; fix: Fix } | { kind: 'denied'; canAsk: boolean } | { kind: 'noFix' };
+
+/** Why the arrival notification switched itself off. */
+export const ARRIVAL_BLOCKS = ['notifications', 'location', 'backgroundLocation', 'unavailable'] as const;
+export type ArrivalBlock = (typeof ARRIVAL_BLOCKS)[number];

@@ -99,6 +99,7 @@ export const reading: Translation<typeof english> = {
     capped: 'Els punts sumen {{total}}; la puntuació es limita a {{max}}.',
     forecastAlone: 'Només amb la previsió: {{level}}',
     dated: 'Data de la previsió: {{when}}',
+    arrival: '{{beach}}, risc de meduses: {{level}}',
     why: 'Per què',
     nextDays: 'Pròxims tres dies',
     todayShort: 'Avui',

@@ -99,6 +99,7 @@ export const reading: Translation<typeof english> = {
     capped: 'Die Punkte ergeben zusammen {{total}}; gezählt werden höchstens {{max}}.',
     forecastAlone: 'Vorhersage allein: {{level}}',
     dated: 'Stand der Prognose: {{when}}',
+    arrival: '{{beach}}, Quallenrisiko: {{level}}',
     why: 'Warum',
     nextDays: 'Die nächsten drei Tage',
     todayShort: 'Heute',

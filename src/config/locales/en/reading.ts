@@ -95,6 +95,7 @@ export const reading = {
     capped: 'The points add up to {{total}}; the score is capped at {{max}}.',
     forecastAlone: 'Forecast alone: {{level}}',
     dated: 'Reading dated {{when}}',
+    arrival: '{{beach}}, jellyfish likelihood: {{level}}',
     why: 'Why',
     nextDays: 'Next three days',
     todayShort: 'Today',

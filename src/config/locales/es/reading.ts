@@ -98,6 +98,7 @@ export const reading: Translation<typeof english> = {
     capped: 'Los puntos suman {{total}}; la puntuación se limita a {{max}}.',
     forecastAlone: 'Solo con la previsión: {{level}}',
     dated: 'Fecha de la previsión: {{when}}',
+    arrival: '{{beach}}, riesgo de medusas: {{level}}',
     why: 'Por qué',
     nextDays: 'Próximos tres días',
     todayShort: 'Hoy',

@@ -1,0 +1,19 @@
+import type { ArrivalBlock, Beach } from '@/config/model';
+import type { ArrivalMessage } from '@/utils/reading/arrival-message';
+
+export interface ArrivalNotifier {
+  /** Watches these beaches in place of any before. */
+  register(beaches: readonly Beach[]): Promise<void>;
+  clear(): Promise<void>;
+  /** Call once while the bundle loads: an arrival can start the app with nothing rendered. */
+  onEnter(listener: (beachId: string) => Promise<void>): void;
+}
+
+export interface ArrivalAlerts {
+  supported: boolean;
+  /** The first permission that is lacking. `ask` prompts for each in turn, `check` never prompts. */
+  missingPermission(mode: 'ask' | 'check', channelName: string): Promise<ArrivalBlock | null>;
+  show(message: ArrivalMessage): Promise<void>;
+  /** Also reports the tap that started the app. Returns the way to stop listening. */
+  onOpened(listener: (beachId: string) => void): () => void;
+}
