@@ -77,7 +77,8 @@ const config: ExpoConfig = {
   },
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
-    'expo-router',
+    // One bundle on the web too, so that first aid opens when the signal has gone.
+    ['expo-router', { asyncRoutes: false }],
     '@rnmapbox/maps',
     ['expo-localization', { supportedLocales: Object.keys(LOCATION_TEXTS) }],
     [

@@ -33,3 +33,8 @@ export function explain(reading: Reading, tense: Tense, words: Words): Explanati
   const remark = remarkOn(reading, words);
   return remark ? [...lines, { text: remark }] : lines;
 }
+
+/** A line as a screen reader says it. */
+export function spokenLine({ text, points }: ExplanationLine, { t }: Words): string {
+  return points ? `${text} ${t('reading.points', { points })}.` : text;
+}

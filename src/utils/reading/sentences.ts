@@ -1,4 +1,5 @@
 import type { Reading, Reason, ReasonParams } from '../../config/model.ts';
+import { SCORE_RULES } from '../../config/rules.ts';
 import { SPECIES } from '../../config/species.ts';
 import { formatAge, formatDecimal, formatMonth } from '../text/format.ts';
 import type { Words } from '../text/words.ts';
@@ -68,4 +69,8 @@ export function topReasonText({ reasons: [top], score }: Reading, tense: Tense, 
 export function meaningText({ level, reasons: [top] }: Reading, { t }: Words): string {
   // A red flag may be for surf, so it must not be put into words about jellyfish.
   return t(top?.kind === 'REPORT' && top.params.type === 'FLAG_RED' ? 'meaning.redFlag' : `meaning.${level}`);
+}
+
+export function scoreText(score: number, { t }: Words): string {
+  return t('reading.score', { score, max: SCORE_RULES.maxScore });
 }

@@ -81,3 +81,7 @@ export function beachName(beach: Beach, { language }: Words): string {
 export function beachPlace(beach: Beach, { t }: Words): string {
   return `${t(`coast.${beach.coast}`)} · ${beach.municipality}`;
 }
+
+export function formatWeekday(date: IsoDate, words: Words, width: 'EEE' | 'EEEE' = 'EEE'): string {
+  return capitalise(formatDate(date, width, words));
+}

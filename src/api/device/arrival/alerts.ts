@@ -41,6 +41,7 @@ export const arrivalAlerts: ArrivalAlerts = {
     // Android shows no notification prompt until a channel exists. Elsewhere this does nothing.
     await Notifications.setNotificationChannelAsync(CHANNEL, {
       name: channelName,
+      // eslint-disable-next-line import/namespace -- the rule misses this re-exported enum, which tsc finds
       importance: Notifications.AndroidImportance.HIGH,
     });
     for (const permission of PERMISSIONS) {

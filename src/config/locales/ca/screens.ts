@@ -21,6 +21,7 @@ export const screens: Translation<typeof english> = {
     noneHint: 'Prova-ho amb la localitat o el municipi.',
   },
   map: {
+    title: 'Meduses avui',
     all: 'Totes',
     coast: {
       NORTH: 'Nord',

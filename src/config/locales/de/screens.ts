@@ -21,6 +21,7 @@ export const screens: Translation<typeof english> = {
     noneHint: 'Versuch es mit dem Ferienort oder der Gemeinde.',
   },
   map: {
+    title: 'Quallen heute',
     all: 'Alle',
     coast: {
       NORTH: 'Norden',

@@ -18,6 +18,7 @@ export const screens = {
     noneHint: 'Try the resort or the town.',
   },
   map: {
+    title: 'Jellyfish today',
     all: 'All',
     coast: {
       NORTH: 'North',

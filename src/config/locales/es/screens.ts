@@ -21,6 +21,7 @@ export const screens: Translation<typeof english> = {
     noneHint: 'Prueba con la localidad o el municipio.',
   },
   map: {
+    title: 'Medusas hoy',
     all: 'Todas',
     coast: {
       NORTH: 'Norte',

@@ -1,0 +1,44 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon, type IconName } from './icon';
+import { layout } from './layout';
+import { Text } from './text';
+import { usePalette } from './use-palette';
+import { RADIUS, SPACE } from '@/config/theme';
+
+interface Props {
+  icon?: IconName;
+  title?: string;
+  text?: string;
+  /** Buttons that deal with it. */
+  children?: ReactNode;
+}
+
+export function Notice({ icon = 'info', title, text, children }: Props): ReactNode {
+  return (
+    <View role="status" aria-live="polite" style={[styles.notice, { backgroundColor: usePalette().tint }]}>
+      <View style={layout.row}>
+        <Icon name={icon} size={18} />
+        <View style={layout.fill}>
+          {title && (
+            <Text variant="small" bold>
+              {title}
+            </Text>
+          )}
+          {text && <Text variant="small">{text}</Text>}
+        </View>
+      </View>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: {
+    borderRadius: RADIUS.control,
+    paddingHorizontal: SPACE.m,
+    paddingVertical: SPACE.s,
+    gap: SPACE.s,
+  },
+});

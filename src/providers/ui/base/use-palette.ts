@@ -1,0 +1,7 @@
+import { useColorScheme } from 'react-native';
+
+import { type Palette, PALETTES } from '@/config/theme';
+
+export function usePalette(): Palette {
+  return PALETTES[useColorScheme() === 'dark' ? 'dark' : 'light'];
+}

@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, TextInput, View } from 'react-native';
+
+import { IconButton } from '../base/button';
+import { Icon } from '../base/icon';
+import { layout } from '../base/layout';
+import { typeStyle } from '../base/text';
+import { usePalette } from '../base/use-palette';
+import { useWords } from '../base/use-words';
+import { RADIUS, SPACE } from '@/config/theme';
+
+export function SearchField({
+  query,
+  onChange,
+}: {
+  query: string;
+  onChange: (query: string) => void;
+}): ReactNode {
+  const { t } = useWords();
+  const palette = usePalette();
+  return (
+    <View style={styles.field}>
+      <TextInput
+        role="searchbox"
+        aria-label={t('search.label')}
+        placeholder={t('search.label')}
+        placeholderTextColor={palette.muted}
+        value={query}
+        onChangeText={onChange}
+        autoCorrect={false}
+        autoCapitalize="none"
+        enterKeyHint="search"
+        style={[
+          typeStyle('body'),
+          styles.input,
+          { color: palette.ink, backgroundColor: palette.surface, borderColor: palette.muted },
+        ]}
+      />
+      <View style={styles.glass}>
+        <Icon name="search" color={palette.muted} />
+      </View>
+      {query !== '' && (
+        <View style={[layout.row, styles.clear]}>
+          <IconButton icon="x" label={t('search.clear')} onPress={() => onChange('')} />
+        </View>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  field: { justifyContent: 'center', marginHorizontal: SPACE.l, marginBottom: SPACE.s },
+  input: { minHeight: 48, paddingHorizontal: 44, borderRadius: RADIUS.control, borderWidth: 1 },
+  glass: { position: 'absolute', left: SPACE.m, pointerEvents: 'none' },
+  clear: { position: 'absolute', right: 0 },
+});
