@@ -1,5 +1,5 @@
 import { type ReactNode, useState } from 'react';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 
 import { ReasonList } from './reason-list';
 import { useCardStyle } from '../base/card';
@@ -28,11 +28,13 @@ export function DayCard({ reading, status }: { reading: Reading; status: DataSta
       ? `${scoreText(score, words)} · ${datedText(datedAt, status.now, words)}`
       : gapText(datedAt, status, words));
   const details = expanded ? [...lines.map((line) => spokenLine(line, words)), footnote].join(' ') : top;
+  const spoken = `${formatSpokenDay(date, words)}: ${words.t(`level.${level}`)}. ${details}`;
 
   return (
     <Touchable
       testID="day"
-      aria-label={`${formatSpokenDay(date, words)}: ${words.t(`level.${level}`)}. ${details}`}
+      // On the web a button is named by its visible text, which is what voice control listens for.
+      aria-label={Platform.OS === 'web' ? undefined : spoken}
       aria-expanded={expanded}
       onPress={() => setExpanded(!expanded)}
       style={useCardStyle()}
