@@ -1,0 +1,106 @@
+import { northOf } from '../support/builders.ts';
+import { island, MILLOR, sendReport } from './support/visit.ts';
+
+const BEACH = '/beach/cala-millor';
+const feed = async (server) => (await fetch(`${server.url}/reports/active`)).json();
+
+test('check 8: a report in two taps reaches every screen of another phone', async () => {
+  const { phone } = await island();
+  const sender = await phone(BEACH, { position: MILLOR });
+  await sendReport(sender, 'Jellyfish seen');
+  await sender.see('Thanks');
+
+  const other = await phone('/', { position: MILLOR });
+  const row = other.getByRole('button', { name: /Cala Millor,.*Today: Elevated/ });
+  await other.getByTestId('pins-ELEVATED').waitFor();
+  await other.getByRole('searchbox').fill('cala millor');
+  await row.waitFor();
+  await other.tapTab('Nearby');
+  await row.filter({ hasText: '0.0 km' }).click();
+  await other.seeLevel('Elevated');
+  await other.see('Forecast alone: Watch');
+  await other.getByTestId('report').filter({ hasText: 'Jellyfish seen' }).waitFor();
+});
+
+test('check 9: sending is blocked 2 km away', async () => {
+  const page = await (await island()).phone(BEACH, { position: northOf(MILLOR, 2) });
+  await page.tapButton('Report');
+  await page.see('Reports can only be sent from the beach.');
+  await page.see('You are 2.0 km away.');
+  await page.getByRole('radio', { name: 'Flag red' }).click();
+  expect(await page.getByRole('button', { name: 'Send' }).isDisabled()).toBe(true);
+});
+
+test('undo survives a restart, and frees the guard', async () => {
+  const { phone, server } = await island();
+  const page = await phone(BEACH, { position: MILLOR });
+  await sendReport(page, 'Flag red');
+  await page.see('Thanks');
+  await page.see('You can report from this beach again in 30 min.');
+  await page.reload();
+  await page.tapButton('Undo');
+  await page.see('Report withdrawn');
+  await page.seeLevel('Watch');
+  expect(await feed(server)).toEqual([]);
+  await sendReport(page, 'Flag green');
+  await page.see('Thanks');
+});
+
+test('a queued report survives a restart and is sent with its age, its secret erased', async () => {
+  const { phone, server, pass } = await island();
+  const page = await phone(BEACH, { position: MILLOR });
+  await page.seeLevel('Watch');
+  server.switches.offline = true;
+  await sendReport(page, 'Jellyfish seen');
+  await page.see('Saved, not sent yet');
+  await page.reload();
+  await page.seeLevel('Elevated');
+  await pass(22);
+  await page.waitForFunction(() => localStorage.outbox.includes('"deleteSecret":null'));
+  server.switches.offline = false;
+  await page.reload();
+  await page.waitForFunction(() => localStorage.outbox.includes('SENT'));
+  expect((await feed(server))[0].createdAt).toBe('2026-08-10T07:37:00.000Z');
+});
+
+test('a queued report is dropped after 2 h', async () => {
+  const { phone, pass } = await island({ switches: { offline: true } });
+  const page = await phone(BEACH, { position: MILLOR });
+  await sendReport(page, 'No jellyfish');
+  await page.see('Saved, not sent yet');
+  await pass(122);
+  await page.see('Report not sent');
+});
+
+test('a refusal is shown and never retried', async () => {
+  const { phone, server, pass } = await island({ switches: { refuse: true } });
+  const page = await phone(BEACH, { position: MILLOR });
+  await sendReport(page, 'Flag yellow');
+  await page.see('Try again later');
+  await pass(6);
+  await page.reload();
+  await page.seeLevel('Watch');
+  expect(server.requests.filter(({ method }) => method === 'POST')).toHaveLength(1);
+});
+
+test('a visit sends no coordinate, calls no other host and links no two reports', async () => {
+  const { phone, server, pass } = await island();
+  const page = await phone('/nearby', { position: MILLOR });
+  await page.getByTestId('beach-row').first().click();
+  for (const type of ['Flag green', 'Flag yellow']) {
+    await sendReport(page, type);
+    await page.see('Thanks');
+    await page.tapButton('Close');
+    await pass(31);
+    await page.getByText('Thanks').waitFor({ state: 'detached' });
+  }
+  for (const request of page.sent) {
+    expect(request.url().startsWith(server.url)).toBe(true);
+    expect(`${request.url()} ${request.postData()}`).not.toMatch(/39\.\d\d|\b3\.\d\d/);
+    expect(await request.allHeaders()).not.toHaveProperty('cookie');
+  }
+  const [first, second] = page.sent
+    .filter((request) => request.method() === 'POST')
+    .map((request) => request.postDataJSON());
+  expect(Object.keys(first).filter((key) => first[key] === second[key])).toEqual(['beachId']);
+});

@@ -1,0 +1,92 @@
+import { source as axeSource } from 'axe-core';
+
+import { island, MILLOR } from './support/visit.ts';
+
+test('check 6: Nearby runs by distance, each row with a reason', async () => {
+  const page = await (
+    await island()
+  ).phone('/nearby', { position: MILLOR, viewport: { width: 390, height: 4000 } });
+  await page.see('Updated 09:40');
+  await page.getByTestId('beach-row').nth(19).waitFor();
+  const rows = await page.getByTestId('beach-row').allInnerTexts();
+  const distances = rows.map((row) => Number(/([\d.]+) km ·/.exec(row)[1]));
+  expect(distances).toEqual(distances.toSorted((first, second) => first - second));
+  expect(rows.filter((row) => /Wind up to|peak jellyfish/.test(row))).toHaveLength(20);
+});
+
+test('check 7: Nearby without permission explains, and offers settings', async () => {
+  const page = await (await island()).phone('/nearby');
+  await page.see('See the beaches near you');
+  await page.tapButton('Open settings');
+  await page.getByText('in your browser’s or device’s settings').waitFor();
+});
+
+test('check 11: first aid opens offline', async () => {
+  const page = await (await island()).phone('/');
+  await page.see('Updated 09:40');
+  await page.context().setOffline(true);
+  await page.tapTab('Guide');
+  await page.tapButton('Stung? First aid');
+  await page.see('Call 112');
+  expect(await page.getByTestId('first-aid-step').count()).toBe(5);
+});
+
+test.each([
+  ['/', 'Updated 09:40'],
+  ['/beach/es-trenc', 'Next three days'],
+])('onboarding runs once and ends at %s', async (path, text) => {
+  const page = await (await island()).phone(path, { onboarded: false });
+  for (const button of ['Next', 'Next', 'Next', 'Not now']) await page.tapButton(button);
+  await page.see(text);
+  await page.reload();
+  await page.see(text);
+});
+
+test('the map draws every pin, zooms to a coast and opens the nearest beach', async () => {
+  const page = await (await island()).phone('/');
+  await page.see('Updated 09:40');
+  const pins = () =>
+    page
+      .locator('[data-testid^=pins-]')
+      .evaluateAll((paths) => paths.flatMap((path) => path.getAttribute('d').match(/M/g)).length);
+  expect(await pins()).toBe(231);
+  await page.getByRole('radio', { name: 'East', exact: true }).click();
+  expect(await pins()).toBeLessThan(100);
+  await page.getByTestId('outline-map').click();
+  await page.getByTestId('preview').getByText('East coast').waitFor();
+  await page.tapButton('Next beach along the coast');
+  await page.tapButton('See details');
+  await page.see('Next three days');
+});
+
+test('the language follows the device and changes without a restart', async () => {
+  const page = await (await island()).phone('/settings', { locale: 'de-DE' });
+  await page.see('Sprache');
+  await page.getByRole('radio', { name: 'Català' }).click();
+  await page.see('Llengua');
+});
+
+test.each(['light', 'dark'])('Beach Detail has no axe violation in %s', async (colorScheme) => {
+  const page = await (await island()).phone('/beach/cala-millor', { colorScheme });
+  await page.seeLevel('Watch');
+  await page.getByTestId('day').first().click();
+  await page.evaluate(axeSource);
+  const { violations } = await page.evaluate('axe.run()');
+  expect(violations.map(({ id, nodes }) => [id, nodes[0].html])).toEqual([]);
+});
+
+test('nothing is clipped at 320 px and 200% text in German', async () => {
+  const page = await (
+    await island()
+  ).phone('/beach/cala-millor', { locale: 'de', viewport: { width: 320, height: 640 } });
+  await page.seeLevel('Aufpassen');
+  await page.addStyleTag({ content: 'html { font-size: 200% }' });
+  const clipped = await page
+    .locator('[dir=auto]')
+    .evaluateAll((texts) =>
+      texts
+        .filter((text) => text.getBoundingClientRect().right > 320 || text.scrollWidth > text.clientWidth + 1)
+        .map((text) => text.textContent),
+    );
+  expect(clipped).toEqual([]);
+});
