@@ -59,7 +59,7 @@ export const guide: Translation<typeof english> = {
       },
       '4': {
         title: 'Alleuja el dolor',
-        text: 'Submergeix la zona uns 20 minuts en aigua calenta que no cremi (40–45 °C). Prova-la abans amb una mà sense picades. Si no hi ha aigua calenta, aplica-hi gel dins una bossa tancada i embolicada amb un drap, 15 minuts com a màxim.',
+        text: 'Submergeix la zona uns 20 minuts en aigua calenta que no cremi (40–45 °C). Prova-la abans amb una mà sense picades. Si no hi ha aigua calenta, aplica-hi glaçons dins una bossa tancada i embolicada amb un drap, 15 minuts com a màxim.',
       },
       '5': {
         title: 'Continua vigilant',

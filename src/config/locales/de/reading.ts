@@ -21,8 +21,7 @@ export const reading: Translation<typeof english> = {
   meaning: {
     LOW: 'Quallen sind eher unwahrscheinlich, können aber trotzdem da sein: Schau vor dem Baden ins Wasser.',
     WATCH: 'Quallen könnten diesen Strand erreichen: Sieh dir das Wasser vor dem Baden genau an.',
-    ELEVATED:
-      'Hier ist eher mit Quallen zu rechnen: Frag die Rettungsschwimmer oder wähle einen anderen Strand.',
+    ELEVATED: 'Hier ist eher mit Quallen zu rechnen: Frag die Badeaufsicht oder wähle einen anderen Strand.',
     NONE: 'Wir können nicht sagen, wie wahrscheinlich Quallen sind: Achte selbst auf die Flaggen und das Wasser.',
     redFlag: 'Hier wurde eine rote Flagge gemeldet: Geh nicht ins Wasser, solange sie weht.',
   },

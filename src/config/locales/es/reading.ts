@@ -79,7 +79,7 @@ export const reading: Translation<typeof english> = {
         '4': 'Su picadura es grave.',
       },
       others_one: 'Ha habido otro avistamiento cerca.',
-      others_other: 'Ha habido {{count}} avistamientos más cerca de aquí.',
+      others_other: 'Ha habido {{count}} avistamientos más en la zona.',
     },
     report: {
       FLAG_RED: 'Se ha avisado de bandera roja {{age}}: prohibido bañarse.',
