@@ -38,7 +38,7 @@ export function seasonReason(month: number): Reason<'SEASON'> | undefined {
 /** The reasons' points in whole numbers, before the cap. */
 export function totalPoints(reasons: readonly Reason[]): number {
   let sum = 0;
-  for (const reason of reasons) sum += reason.points;
+  for (let index = 0; index < reasons.length; index++) sum += reasons[index]!.points;
   return Math.floor(sum + ROUNDING_SLACK);
 }
 

@@ -5,21 +5,29 @@ import { haversineKm, KM_PER_DEGREE, RADIANS_PER_DEGREE } from '../geo.ts';
 
 const rules = SCORE_RULES.sighting;
 
-export interface RecentSighting extends Point {
+interface RecentSighting extends Point {
   id: string;
   taxon: string;
   daysAgo: number;
-  /** How far it still adds points today, in degrees of latitude, and the band that this spans. */
-  reachDeg: number;
+  /** The box outside which it adds no points. */
   south: number;
   north: number;
+  west: number;
+  east: number;
 }
+
+/** For each band of latitude, the sightings that reach into it. */
+export type SightingIndex = ReadonlyMap<number, readonly RecentSighting[]>;
+
+/** About 2 km. A beach then looks at a quarter of the island's sightings. */
+const BAND_DEG = 0.02;
+const bandOf = (lat: number): number => Math.floor(lat / BAND_DEG);
 
 /** Flat-earth distances are well under 1% off at this range; the margin keeps them from cutting too much. */
 const REACH_MARGIN = 1.02;
 
 /** The sightings that can count today, each once, in a fixed order so that sums never depend on input order. */
-export function recentSightings(sightings: readonly Sighting[], today: IsoDate): RecentSighting[] {
+function recentSightings(sightings: readonly Sighting[], today: IsoDate): RecentSighting[] {
   const byId = new Map<string, RecentSighting>();
   for (const { id, lat, lon, taxon, observedOn, verified } of sightings) {
     const daysAgo = daysBetween(observedOn, today);
@@ -28,35 +36,42 @@ export function recentSightings(sightings: readonly Sighting[], today: IsoDate):
       rules.withinKm,
       (rules.basePoints - rules.lossPerDay * daysAgo) / rules.lossPerKm,
     );
-    const reachDeg = (reachKm * REACH_MARGIN) / KM_PER_DEGREE;
-    byId.set(id, { id, lat, lon, taxon, daysAgo, reachDeg, south: lat - reachDeg, north: lat + reachDeg });
+    const latReach = (reachKm * REACH_MARGIN) / KM_PER_DEGREE;
+    const lonReach = latReach / Math.cos(lat * RADIANS_PER_DEGREE);
+    const [south, north, west, east] = [lat - latReach, lat + latReach, lon - lonReach, lon + lonReach];
+    byId.set(id, { id, lat, lon, taxon, daysAgo, south, north, west, east });
   }
   return [...byId.values()].sort((first, second) => (first.id < second.id ? -1 : 1));
 }
 
+export function indexSightings(sightings: readonly Sighting[], today: IsoDate): SightingIndex {
+  const bands = new Map<number, RecentSighting[]>();
+  for (const sighting of recentSightings(sightings, today)) {
+    const northmost = bandOf(sighting.north);
+    for (let band = bandOf(sighting.south); band <= northmost; band++) {
+      const inBand = bands.get(band);
+      if (inBand) inBand.push(sighting);
+      else bands.set(band, [sighting]);
+    }
+  }
+  return bands;
+}
+
 /** One reason for each day from today, with a gap where no sighting adds points. */
-export function sightingReasons(
-  beach: Point,
-  recent: readonly RecentSighting[],
-): (Reason<'SIGHTING'> | undefined)[] {
+export function sightingReasons(beach: Point, index: SightingIndex): (Reason<'SIGHTING'> | undefined)[] {
   const { lat, lon } = beach;
-  const lonScale = Math.cos(lat * RADIANS_PER_DEGREE);
+  const { withinKm, withinDays, basePoints, lossPerKm, lossPerDay, maxPoints } = rules;
   const reasons: Reason<'SIGHTING'>[] = [];
   const strongestPoints: number[] = [];
 
-  for (const sighting of recent) {
-    // Most pairs are far apart, and plain arithmetic rules them out before any trigonometry.
-    if (lat < sighting.south || lat > sighting.north) continue;
-    const eastDeg = (sighting.lon - lon) * lonScale;
-    const northDeg = sighting.lat - lat;
-    if (eastDeg * eastDeg + northDeg * northDeg > sighting.reachDeg * sighting.reachDeg) continue;
-
+  for (const sighting of index.get(bandOf(lat)) ?? []) {
+    if (lon < sighting.west || lon > sighting.east) continue;
     const km = haversineKm(beach, sighting);
-    if (km > rules.withinKm) continue;
+    if (km > withinKm) continue;
     const { taxon, daysAgo } = sighting;
-    const lastDay = Math.min(FORECAST_RULES.daysAhead, rules.withinDays - daysAgo);
+    const lastDay = Math.min(FORECAST_RULES.daysAhead, withinDays - daysAgo);
     for (let day = 0; day <= lastDay; day++) {
-      const points = rules.basePoints - rules.lossPerKm * km - rules.lossPerDay * (daysAgo + day);
+      const points = basePoints - lossPerKm * km - lossPerDay * (daysAgo + day);
       if (points <= 0) break;
       const reason = reasons[day];
       if (!reason) {
@@ -73,6 +88,6 @@ export function sightingReasons(
     }
   }
 
-  for (const reason of reasons) reason.points = Math.min(rules.maxPoints, reason.points);
+  for (const reason of reasons) reason.points = Math.min(maxPoints, reason.points);
   return reasons;
 }
