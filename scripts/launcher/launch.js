@@ -31,7 +31,7 @@ const TASKS = {
   'test:browser': [BUILD_WEB, jest('browser')],
   'test:release': [BUILD_WEB, jest('release')],
   'test:real-data': [jest('real-data')],
-  bench: [BUILD_SERVER, ['node', 'scripts/bench/run.ts']],
+  bench: [BUILD_WEB, BUILD_SERVER, ['node', 'scripts/bench/run.ts']],
   hindcast: [['node', 'scripts/hindcast.ts']],
   beaches: [['node', 'scripts/beaches/derive.ts']],
 };
