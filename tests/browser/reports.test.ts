@@ -104,3 +104,14 @@ test('a visit sends no coordinate, calls no other host and links no two reports'
     .map((request) => request.postDataJSON());
   expect(Object.keys(first).filter((key) => first[key] === second[key])).toEqual(['beachId']);
 });
+
+test('a report can be queued when the signal went before any beach was opened', async () => {
+  const page = await (await island()).phone('/nearby', { position: MILLOR });
+  await page.see('Updated 09:40');
+  await page.context().setOffline(true);
+  await page.getByTestId('beach-row').first().click();
+  await sendReport(page, 'Jellyfish seen');
+  await page.see('Saved, not sent yet');
+  await page.tapButton('Back');
+  await page.seeLevel('Elevated');
+});
