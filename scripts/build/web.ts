@@ -1,8 +1,7 @@
 import { createHash } from 'node:crypto';
 import { existsSync, globSync, readFileSync, renameSync, rmSync, statSync, writeFileSync } from 'node:fs';
-import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
 
-import { expoExport, filesUnder, inlinedDigest } from './expo-export.ts';
+import { expoExport, inlinedDigest, precompress } from './expo-export.ts';
 
 const WEB_DIR = 'dist/web';
 const DIGEST_FILE = 'dist/web.sha256';
@@ -11,7 +10,6 @@ const INPUTS = [
   '{index.ts,app.*,babel.config.*,metro.config.*,tsconfig.json,package.json,package-lock.json}',
   '.env*',
 ];
-const COMPRESSIBLE = /\.(js|css|html|json|svg|ttf|otf|ico)$/;
 
 function inputsDigest(): string {
   const digest = createHash('sha256').update(inlinedDigest(process.env));
@@ -20,12 +18,6 @@ function inputsDigest(): string {
       digest.update(file).update(readFileSync(file));
   }
   return digest.digest('hex');
-}
-
-function precompress(file: string): void {
-  const bytes = readFileSync(file);
-  writeFileSync(`${file}.gz`, gzipSync(bytes, { level: 9 }));
-  writeFileSync(`${file}.br`, brotliCompressSync(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }));
 }
 
 const digest = inputsDigest();
@@ -39,7 +31,7 @@ if (built && readFileSync(DIGEST_FILE, 'utf8') === digest) {
   const nextDir = `${WEB_DIR}-${process.pid}`;
   process.on('exit', () => rmSync(nextDir, { recursive: true, force: true }));
   expoExport(['--platform', 'web', '--output-dir', nextDir]);
-  for (const file of filesUnder(nextDir)) if (COMPRESSIBLE.test(file)) precompress(file);
+  precompress(nextDir);
 
   rmSync(WEB_DIR, { recursive: true, force: true });
   renameSync(nextDir, WEB_DIR);

@@ -1,8 +1,6 @@
-import { execSync } from 'node:child_process';
 import { resolve } from 'node:path';
 
-import { chromium } from 'playwright-core';
-
+import { launchChromium } from '../../../scripts/chromium.ts';
 import { BEACH_BY_ID } from '../../../src/config/beaches.ts';
 import { startTestServer } from '../../support/test-server.ts';
 
@@ -10,20 +8,11 @@ export const MILLOR = BEACH_BY_ID.get('cala-millor');
 export const ONSHORE = { windKmh: 14, windFromDeg: 90, waveM: 0.6, waveFromDeg: 100 };
 export const OFFSHORE = { windKmh: 14, windFromDeg: 270, waveM: 0.6, waveFromDeg: 280 };
 
-const FLAGS = [
-  '--disable-background-networking',
-  '--disable-component-update',
-  '--disable-quic',
-  '--disable-sync',
-];
-
 let browser;
 let cleanups = [];
 
 beforeAll(async () => {
-  const executablePath =
-    process.env.CHROMIUM_PATH ?? execSync('command -v chromium', { encoding: 'utf8' }).trim();
-  browser = await chromium.launch({ executablePath, args: FLAGS });
+  browser = await launchChromium();
 });
 afterEach(async () => {
   for (const cleanup of cleanups.reverse()) await cleanup();

@@ -11,13 +11,19 @@ interface Props {
   icon?: IconName;
   title?: string;
   text?: string;
+  testID?: string;
   /** Buttons that deal with it. */
   children?: ReactNode;
 }
 
-export function Notice({ icon = 'info', title, text, children }: Props): ReactNode {
+export function Notice({ icon = 'info', title, text, testID, children }: Props): ReactNode {
   return (
-    <View role="status" aria-live="polite" style={[styles.notice, { backgroundColor: usePalette().tint }]}>
+    <View
+      testID={testID}
+      role="status"
+      aria-live="polite"
+      style={[styles.notice, { backgroundColor: usePalette().tint }]}
+    >
       <View style={layout.row}>
         <Icon name={icon} size={18} />
         <View style={layout.fill}>

@@ -46,7 +46,7 @@ export function ReportReceipt({
         text: t(`report.status.${state}.text`, { hours: REPORT_RULES.queuedForMs / HOUR_MS }),
       };
   return (
-    <Notice icon={busy ? 'loader' : ICONS[state]} {...told}>
+    <Notice testID={`receipt-${state}`} icon={busy ? 'loader' : ICONS[state]} {...told}>
       {undoFailed && state === 'SENT' && (
         <Text variant="small" bold>
           {t('report.undoFailed')}
