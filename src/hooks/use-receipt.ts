@@ -1,7 +1,7 @@
 import { useState } from 'react';
 
 import { useAttempts } from '@/providers/stores/attempts';
-import { useStorageHealth } from '@/providers/stores/persisted-store';
+import { useSaveFailed } from '@/providers/stores/persisted-store';
 import type { Readings } from '@/providers/stores/readings';
 import { undoReport } from '@/providers/sync/report-queue';
 import type { Receipt } from '@/providers/ui/reports/report-receipt';
@@ -10,7 +10,7 @@ import { isInUndoWindow, reportToFollow, stands } from '@/utils/reports/own-repo
 export function useReceipt(beachId: string, { known, now }: Readings): Receipt | undefined {
   // Later tries happen quietly, behind "Saved, not sent yet".
   const sending = useAttempts(({ outbox }) => Boolean(outbox?.running && !outbox.failed));
-  const saveFailed = useStorageHealth((health) => health.saveFailed);
+  const saveFailed = useSaveFailed();
   const [undoing, setUndoing] = useState(false);
   const [failedId, setFailedId] = useState<string>();
 

@@ -5,7 +5,7 @@ import { SOURCES } from '@/config/model';
 import { switchArrivalOff, switchArrivalOn } from '@/providers/arrival/watch';
 import { useAttempts } from '@/providers/stores/attempts';
 import { forecastCache } from '@/providers/stores/forecast';
-import { useStorageHealth } from '@/providers/stores/persisted-store';
+import { useSaveFailed } from '@/providers/stores/persisted-store';
 import { prefs } from '@/providers/stores/prefs';
 import type { Readings } from '@/providers/stores/readings';
 import type { ArrivalSwitchProps } from '@/providers/ui/settings/arrival-switch';
@@ -45,5 +45,5 @@ export function useFreshness({ known: { feed }, now }: Readings): SourceFreshnes
 }
 
 export function useAbout(): { version: string; saveFailed: boolean } {
-  return { version: APP_VERSION, saveFailed: useStorageHealth((health) => health.saveFailed) };
+  return { version: APP_VERSION, saveFailed: useSaveFailed() };
 }

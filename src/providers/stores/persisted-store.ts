@@ -1,14 +1,19 @@
 import * as v from 'valibot';
 import { create, type StoreApi, type UseBoundStore } from 'zustand';
-import { createJSONStorage, persist } from 'zustand/middleware';
+import { createJSONStorage, persist, type StateStorage } from 'zustand/middleware';
 
 import { deviceStorage } from '@/api/device/storage';
 
-export const useStorageHealth = create(() => ({ saveFailed: false }));
+/** By key: whether its latest save failed. */
+const useFailedSaves = create<Record<string, boolean>>(() => ({}));
+
+export function useSaveFailed(): boolean {
+  return useFailedSaves((failed) => Object.values(failed).includes(true));
+}
 
 export interface PersistedStore<State> {
   use: UseBoundStore<StoreApi<State>>;
-  /** Reads storage once, however often it is called. */
+  /** Reads storage once, however often it is called. A failed read is tried again until something changes. */
   load(): Promise<void>;
   /**
    * Applies a change after loading, so that an early write cannot replace what was saved.
@@ -23,11 +28,24 @@ export function persistedStore<State extends object>(
   version: number,
   schema: v.GenericSchema<unknown, State>,
 ): PersistedStore<State> {
+  let read: 'pending' | 'done' | 'failed' = 'pending';
+  const storage: StateStorage = {
+    async getItem(name) {
+      const text = await deviceStorage.getItem(name);
+      read = 'done';
+      return text;
+    },
+    // What could not be read may be intact, as on a phone that has not been unlocked since it started.
+    setItem: (name, text) =>
+      read === 'done' ? deviceStorage.setItem(name, text) : Promise.reject(new Error(`${name} is unread.`)),
+    removeItem: (name) => deviceStorage.removeItem(name),
+  };
+
   const use = create<State>()(
     persist(() => v.parse(schema, {}), {
       name: key,
       version,
-      storage: createJSONStorage(() => deviceStorage),
+      storage: createJSONStorage(() => storage),
       skipHydration: true,
       merge(saved, defaults) {
         const parsed = v.safeParse(schema, saved);
@@ -37,7 +55,15 @@ export function persistedStore<State extends object>(
   );
 
   let loading: Promise<void> | undefined;
-  const load = (): Promise<void> => (loading ??= Promise.resolve(use.persist.rehydrate()));
+  async function rehydrate(): Promise<void> {
+    read = 'pending';
+    await use.persist.rehydrate();
+    if (read === 'pending') read = 'failed';
+  }
+  function load(): Promise<void> {
+    if (!loading || (read === 'failed' && use.getState() === use.getInitialState())) loading = rehydrate();
+    return loading;
+  }
 
   async function update(change: (state: State) => Partial<State> | undefined): Promise<boolean> {
     await load();
@@ -47,7 +73,7 @@ export function persistedStore<State extends object>(
       () => true,
       () => false,
     );
-    useStorageHealth.setState({ saveFailed: !saved });
+    useFailedSaves.setState({ [key]: !saved });
     return saved;
   }
 
