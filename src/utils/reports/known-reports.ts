@@ -14,8 +14,10 @@ export interface ListedReport extends Report {
   unsent: boolean;
 }
 
+/** A check dated in the future was made before the clock was set back, so its age is unknown. */
 export function isFeedTrusted(feed: FetchedReports | null, now: Date): boolean {
-  return feed !== null && ageMs(feed.checkedAt, now) <= REPORT_RULES.feedTrustedForMs;
+  if (!feed || Date.parse(feed.checkedAt) > now.getTime()) return false;
+  return ageMs(feed.checkedAt, now) <= REPORT_RULES.feedTrustedForMs;
 }
 
 /** A cached reply may still hold a report that this device has since had deleted. */

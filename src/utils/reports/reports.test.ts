@@ -13,6 +13,7 @@ const known = (parts) => ({ feed: fetched(0), lists: {}, own: [], ...parts });
 test.each([
   ['a feed of 15 minutes', { feed: fetched(15, warning, allClear) }, [warning, allClear]],
   ['an older feed', { feed: fetched(16, warning, allClear) }, [warning]],
+  ['a feed from before the clock was set back', { feed: fetched(-5, warning, allClear) }, [warning]],
   ['a list ahead of the feed', { feed: fetched(5), lists: { b: fetched(0, warning, allClear) } }, [warning]],
   ['a list behind the feed', { lists: { b: fetched(5, warning) } }, []],
   [
