@@ -16,15 +16,21 @@ const config = getDefaultConfig(import.meta.dirname);
 const { getTransformOptions } = config.transformer;
 
 // Every bundle passes here, whether Xcode, Gradle, EAS or `expo export` asks for it, and no cache skips it.
-config.transformer.getTransformOptions = (entryFiles, options, ...rest) => {
+config.transformer.getTransformOptions = async (entryFiles, options, ...rest) => {
   if (!options.dev && ['ios', 'android'].includes(options.platform) && !isUsable(apiUrl)) {
     throw new Error(
       `A release for ${options.platform} needs EXPO_PUBLIC_API_URL, the https:// address of the forecast server, ` +
         `but it is ${apiUrl ? `"${apiUrl}"` : 'not set'}. See docs/phones.md.`,
     );
   }
-  return getTransformOptions(entryFiles, options, ...rest);
+  const defaults = await getTransformOptions(entryFiles, options, ...rest);
+  // A module then runs when it is first used. Web only, where a wrong order of side effects would show in tests.
+  return { ...defaults, transform: { ...defaults.transform, inlineRequires: options.platform === 'web' } };
 };
+
+// date-fns-tz takes one function from the index of date-fns, which would bundle and run all 250 of them.
+config.resolver.resolveRequest = (context, name, platform) =>
+  context.resolveRequest(context, name === 'date-fns' ? 'date-fns/getDefaultOptions' : name, platform);
 
 // These are written into the code, so a cached file would carry the previous build's server.
 config.cacheVersion = `${config.cacheVersion} ${apiUrl} ${mapboxToken}`;
