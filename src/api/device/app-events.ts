@@ -13,6 +13,11 @@ export function onConnectionChange(listener: () => void): () => void {
   });
 }
 
+/** Runs `work` once what has been rendered is on screen. */
+export function afterPaint(work: () => void): void {
+  requestAnimationFrame(() => setTimeout(work));
+}
+
 export function isInForeground(): boolean {
   return AppState.currentState !== 'background';
 }

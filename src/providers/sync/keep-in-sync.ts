@@ -1,6 +1,6 @@
 import { isAttemptDue, refreshFeed, refreshIsland, refreshIslandIfDue } from './refresh';
 import { ageOutbox, flushOutbox, hasRequestsOwed } from './report-queue';
-import { isInForeground, onConnectionChange, onForeground } from '@/api/device/app-events';
+import { afterPaint, isInForeground, onConnectionChange, onForeground } from '@/api/device/app-events';
 import { SECOND_MS } from '@/config/durations';
 import { reviewArrivalWatch } from '@/providers/arrival/watch';
 import { tick } from '@/providers/stores/clock';
@@ -36,8 +36,8 @@ export function keepInSync(): () => void {
   }
 
   scheduleTick();
-  if (isInForeground()) resume();
-  else void loadStores();
+  // The cached reading comes first.
+  afterPaint(() => isInForeground() && resume());
   const stops = [
     onForeground(resume),
     onConnectionChange(() => void refreshIsland().then(flushOutbox)),

@@ -24,10 +24,9 @@ export function refreshForecast(): Promise<void> {
   return attempt('forecast', async () => {
     const [reply] = await Promise.all([getForecast(), forecastCache.load()]);
     if (reply.kind !== 'ok') return false;
-    const now = new Date();
     const { held } = forecastCache.use.getState();
-    const merged = mergeReply(held, reply.value, addDays(islandDate(now), -1));
-    await forecastCache.update(() => ({ held: { ...merged, checkedAt: now.toISOString() } }));
+    const merged = mergeReply(held, reply.value, addDays(islandDate(new Date()), -1));
+    await forecastCache.update(() => ({ held: merged }));
     if (held && held.sample !== merged.sample) await forgetReports();
     return true;
   });

@@ -5,11 +5,10 @@ import { BeachMap } from './beach-map';
 import type { MapProps } from './map-props';
 import { layout } from '../base/layout';
 import { Text } from '../base/text';
-import { TextLink } from '../base/text-link';
 import { usePalette } from '../base/use-palette';
 import { useWords } from '../base/use-words';
 import { LevelLabel } from '../level/level-mark';
-import { OPEN_METEO_URL } from '@/config/credits';
+import { ForecastFooter } from '../reading/data-notices';
 import { LEVELS } from '@/config/model';
 import { RADIUS, SPACE } from '@/config/theme';
 
@@ -49,15 +48,8 @@ export function MapPanel({ notices, preview, ...map }: Props): ReactNode {
         ))}
       </View>
       <View style={styles.below}>
-        {preview || (
-          <View style={[layout.stack, styles.hint]}>
-            <Text>{t('map.hint')}</Text>
-            <Text variant="small" muted>
-              {t('reading.disclaimer')}
-            </Text>
-          </View>
-        )}
-        <TextLink label={t('reading.weatherCredit')} url={OPEN_METEO_URL} />
+        {preview || <Text style={styles.hint}>{t('map.hint')}</Text>}
+        <ForecastFooter />
       </View>
     </ScrollView>
   );

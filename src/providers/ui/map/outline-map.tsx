@@ -1,9 +1,10 @@
-import { memo, type ReactNode, useMemo, useState } from 'react';
-import { type LayoutRectangle, StyleSheet, View } from 'react-native';
+import { memo, type ReactNode, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Circle, Path } from 'react-native-svg';
 
 import { DRAWING_ORDER, MAP_MARGIN, type MapProps } from './map-props';
 import { usePalette } from '../base/use-palette';
+import { useSize } from '../base/use-size';
 import { LEVEL_SHAPES } from '../level/shapes';
 import { BEACHES } from '@/config/beaches';
 import { OUTLINE } from '@/config/outline';
@@ -55,7 +56,7 @@ const Pins = memo(function Pins({ pins, projection }: Pick<MapProps, 'pins'> & {
 
 export function OutlineMap({ pins, bounds, selected, onPick }: MapProps): ReactNode {
   const palette = usePalette();
-  const [size, setSize] = useState<LayoutRectangle>();
+  const [size, measured] = useSize();
   const projection = useMemo(
     () => size && fitProjection(bounds, size.width, size.height, MAP_MARGIN),
     [bounds, size],
@@ -66,8 +67,7 @@ export function OutlineMap({ pins, bounds, selected, onPick }: MapProps): ReactN
     <View
       testID="outline-map"
       style={StyleSheet.absoluteFill}
-      // A screen that is covered by another measures 0 on the web.
-      onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setSize(layout)}
+      {...measured}
       onStartShouldSetResponder={() => true}
       onResponderRelease={({ nativeEvent }) =>
         projection && onPick(projection.toPoint({ x: nativeEvent.locationX, y: nativeEvent.locationY }))

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { type ReactNode, useMemo } from 'react';
 import { View } from 'react-native';
 
 import { DataNotice, SampleNotice } from './data-notices';
@@ -19,7 +19,7 @@ interface Props {
 /** Heads a map or list of readings: when they are dated, and what they lack. */
 export function ListStatus({ outlooks, status, refresh }: Props): ReactNode {
   const words = useWords();
-  const datedAt = oldestDatedAt([...outlooks.values()].flat());
+  const datedAt = useMemo(() => oldestDatedAt([...outlooks.values()].flat()), [outlooks]);
   return (
     <View style={layout.tight}>
       <SampleNotice status={status} />
