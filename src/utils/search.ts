@@ -67,3 +67,8 @@ export function createSearch(beaches: readonly Beach[]): (text: string) => Beach
 
 /** Best match first; every beach, in name order, for an empty query. */
 export const searchBeaches: (query: string) => Beach[] = createSearch(BEACHES);
+
+/** Builds the index ahead of the first letter, while the keyboard opens. */
+export function prepareSearch(): void {
+  searchBeaches('a');
+}

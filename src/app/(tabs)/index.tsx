@@ -15,7 +15,7 @@ import { MapPanel } from '@/providers/ui/map/map-panel';
 import { PreviewCard } from '@/providers/ui/map/preview-card';
 import { ListStatus } from '@/providers/ui/reading/list-status';
 import { RefreshButton } from '@/providers/ui/reading/refresh-button';
-import { searchBeaches } from '@/utils/search';
+import { prepareSearch, searchBeaches } from '@/utils/search';
 
 export default function MapScreen(): ReactNode {
   const { t } = useWords();
@@ -48,7 +48,7 @@ export default function MapScreen(): ReactNode {
         </>
       }
     >
-      <SearchField query={query} onChange={setQuery} />
+      <SearchField query={query} onChange={setQuery} onFocus={prepareSearch} />
       {!searching && <CoastChips coast={coast} onChange={setCoast} />}
       {searching || asList ? (
         <BeachList

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
+import { type ReactElement, type ReactNode, useEffect, useMemo, useRef } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 
 import { BeachRow } from './beach-row';
@@ -36,6 +36,7 @@ export function BeachList({
   onOpen,
 }: Props): ReactNode {
   const { line } = usePalette();
+  const rowStyle = useMemo(() => [styles.row, { borderColor: line }], [line]);
   const list = useRef<FlashListRef<Props['rows'][number]>>(null);
   useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [topic]);
   return (
@@ -49,7 +50,7 @@ export function BeachList({
           outlook={outlooks.get(item.beach.id)!}
           withReason={withReasons}
           onOpen={onOpen}
-          style={[styles.row, { borderColor: line }]}
+          style={rowStyle}
         />
       )}
       ListHeaderComponent={header}

@@ -1,5 +1,6 @@
-import type { ReactNode } from 'react';
+import { memo, type ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { shallow } from 'zustand/shallow';
 
 import { layout } from '../base/layout';
 import { Text } from '../base/text';
@@ -20,7 +21,17 @@ interface Props {
   style?: StyleProp<ViewStyle>;
 }
 
-export function BeachRow({ beach, outlook, km, withReason, onOpen, style }: Props): ReactNode {
+/** Every tick makes new readings, but a row without a reason shows only their dates and levels. */
+function looksTheSame({ outlook: before, ...propsBefore }: Props, { outlook, ...props }: Props): boolean {
+  if (!shallow(propsBefore, props)) return false;
+  return props.withReason
+    ? before === outlook
+    : outlook.every(({ date, level }, day) => date === before[day]!.date && level === before[day]!.level);
+}
+
+export const BeachRow = memo(Row, looksTheSame);
+
+function Row({ beach, outlook, km, withReason, onOpen, style }: Props): ReactNode {
   const words = useWords();
   const { t } = words;
   const today = outlook[0]!;

@@ -9,13 +9,13 @@ import { usePalette } from '../base/use-palette';
 import { useWords } from '../base/use-words';
 import { RADIUS, SPACE } from '@/config/theme';
 
-export function SearchField({
-  query,
-  onChange,
-}: {
+interface Props {
   query: string;
   onChange: (query: string) => void;
-}): ReactNode {
+  onFocus: () => void;
+}
+
+export function SearchField({ query, onChange, onFocus }: Props): ReactNode {
   const { t } = useWords();
   const palette = usePalette();
   return (
@@ -27,6 +27,7 @@ export function SearchField({
         placeholderTextColor={palette.muted}
         value={query}
         onChangeText={onChange}
+        onFocus={onFocus}
         autoCorrect={false}
         autoCapitalize="none"
         enterKeyHint="search"
