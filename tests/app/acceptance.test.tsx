@@ -1,68 +1,19 @@
-import { setTimeout as sleep } from 'node:timers/promises';
-
-import { BEACH_BY_ID } from '../../src/config/beaches.ts';
+import { BEACHES } from '../../src/config/beaches.ts';
 import { northOf } from '../support/builders.ts';
-import { forkTestServer } from '../support/forked-server.ts';
+import { BEACH, device, fire, launch, MILLOR, ONSHORE, press, serve, today, wait } from './support/app';
+import { savedState, storageWith } from './support/device.js';
 
-const NOW = '2026-08-10T07:40:00Z';
-const MILLOR = BEACH_BY_ID.get('cala-millor');
-const BEACH = '/beach/cala-millor';
-const ONSHORE = { windKmh: 14, windFromDeg: 90, waveM: 0.6, waveFromDeg: 100 };
-const { device } = global;
-const storageWith = (state = {}) => ({
-  prefs: JSON.stringify({ version: 1, state: { onboarded: true, ...state } }),
-});
-let library;
-
-async function settle() {
-  for (let quiet = 0; quiet < 3; quiet = device.inFlight ? 0 : quiet + 1) await library.act(() => sleep(10));
-}
-async function launch(initialUrl, now = new Date(NOW)) {
-  await library?.cleanup();
-  jest.resetModules();
-  library = require('@testing-library/react-native');
-  // Not renderRouter, which sets the clock back to the real date.
-  const { getMockContext } = require('expo-router/testing-library');
-  const { ExpoRoot } = require('expo-router');
-  jest.useFakeTimers({ now });
-  await library.render(<ExpoRoot context={getMockContext('src/app')} location={initialUrl} />);
-  await settle();
-  return library.screen;
-}
-async function press(label) {
-  await library.fireEvent.press(library.screen.getByLabelText(label));
-  await settle();
-}
-const serve = (options) => device.server.reset({ now: NOW, weather: ONSHORE, ...options });
-const today = () => library.screen.getByTestId('today');
-
-beforeAll(async () => {
-  process.env.RNTL_SKIP_AUTO_CLEANUP = 'true';
-  process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
-  device.server = await forkTestServer();
-});
-beforeEach(async () => {
-  jest.useFakeTimers({ now: new Date(NOW) });
-  Object.assign(device, {
-    storage: storageWith(),
-    position: null,
-    inFlight: 0,
-    notifications: [],
-    reviews: 0,
-  });
-  await serve();
-});
-afterEach(async () => {
-  await library?.cleanup();
-  library = undefined;
-});
-afterAll(() => device.server.close());
-
-test('check 1: search works offline on a fresh install', async () => {
+test('check 1: search works offline on a fresh install, over all 231 beaches', async () => {
+  device.storage = {};
   await serve({ switches: { offline: true } });
   const screen = await launch('/');
-  await library.fireEvent.changeText(screen.getByPlaceholderText('Search beaches'), 'a');
-  expect(screen.getAllByTestId('beach-row').length).toBeGreaterThan(5);
+  await press('Next', 'Next', 'Next', 'Not now');
+  await fire(screen.getByPlaceholderText('Search beaches'), 'changeText', 'a');
+  const [list] = screen.container.queryAll(({ props }) => Array.isArray(props.data));
+  const found = list.props.data.map(({ beach }) => beach.id);
+  expect(BEACHES).toHaveLength(231);
+  expect(BEACHES.filter(({ id, name }) => /a/i.test(name) && !found.includes(id))).toEqual([]);
+  expect(screen.getAllByTestId('beach-row')[0]).toHaveTextContent(/No reading/);
 });
 
 test('check 2 and check 5: onshore wind is explained, above three day cards', async () => {
@@ -104,7 +55,7 @@ test('check 7: Nearby without permission explains, and offers settings', async (
 test('check 8: a report in two taps reaches another phone', async () => {
   device.position = MILLOR;
   await launch(BEACH);
-  for (const label of ['Report', 'Jellyfish seen', 'Send']) await press(label);
+  await press('Report', 'Jellyfish seen', 'Send');
   device.storage = storageWith();
   expect((await launch(BEACH)).getByTestId('report')).toHaveTextContent(/Jellyfish seen/);
   expect(today()).toHaveTextContent(/Elevated/);
@@ -113,7 +64,7 @@ test('check 8: a report in two taps reaches another phone', async () => {
 test('check 9: sending is blocked 2 km away', async () => {
   device.position = northOf(MILLOR, 2);
   const screen = await launch(BEACH);
-  for (const label of ['Report', 'Jellyfish seen']) await press(label);
+  await press('Report', 'Jellyfish seen');
   expect(screen.getByText('Reports can only be sent from the beach.')).toBeOnTheScreen();
   expect(screen.getByLabelText('Send')).toBeDisabled();
 });
@@ -122,10 +73,11 @@ test('check 10: arrivals notify once a day, in the chosen language, with nothing
   device.storage = storageWith({ notifyOnArrival: true, language: 'de' });
   jest.resetModules();
   require('../../src/providers/arrival/task');
-  const cross = (eventType) => device.task({ data: { eventType, region: { identifier: MILLOR.id } } });
-  await cross(2);
+  const cross = (eventType, identifier = MILLOR.id) =>
+    device.task({ data: { eventType, region: { identifier } } });
+  await Promise.all(BEACHES.slice(0, 20).map(({ id }) => cross(2, id)));
   expect(device.notifications).toEqual([]);
-  await Promise.all([cross(1), cross(1)]);
+  await Promise.all([cross(1), cross(1, 'es-trenc')]);
   jest.setSystemTime(new Date('2026-08-10T22:05Z'));
   await cross(1);
   expect(device.notifications.map(({ title }) => title)).toEqual(
@@ -141,13 +93,18 @@ test('check 11: first aid opens offline, even with broken storage', async () => 
   expect(screen.getAllByTestId('first-aid-step')).toHaveLength(5);
 });
 
-test('check 12: the rating prompt comes on the fourth day and never again', async () => {
+test('check 12: the rating prompt comes on the fourth day and never again, even if it throws', async () => {
+  let savedFirst;
+  device.onReview.mockImplementation(() => {
+    savedFirst = savedState('prefs').ratingAsked;
+    throw new Error('No store.');
+  });
   const asked = [];
   for (const day of [10, 11, 12, 13, 14]) {
-    await launch(BEACH, new Date(`2026-08-${day}T08:00Z`));
-    await library.act(() => jest.advanceTimersByTimeAsync(6000));
-    await settle();
-    asked.push(device.reviews);
+    await launch(BEACH, `2026-08-${day}T08:00Z`);
+    await wait(6);
+    asked.push(device.onReview.mock.calls.length);
   }
   expect(asked).toEqual([0, 0, 0, 1, 1]);
+  expect(savedFirst).toBe(true);
 });

@@ -1,3 +1,4 @@
+import { resetDevice } from './support/device.js';
 import '@/providers/arrival/task';
 import { arrivalNotifier } from '@/api/device/arrival/notifier';
 import { switchArrivalOff } from '@/providers/arrival/watch';
@@ -13,10 +14,9 @@ jest.mock('@/api/device/arrival/notifier', () => ({
 }));
 
 test('check 10: with the server down, arrivals give no reading once a day, until switched off', async () => {
-  const device = Object.assign(global.device, {
+  const device = resetDevice({
     storage: { prefs: '{"version":1,"state":{"notifyOnArrival":true}}' },
     server: { call: async () => ({ status: 503 }) },
-    notifications: [],
   });
   for (const now of ['2026-08-10T08:00Z', '2026-08-10T15:00Z', '2026-08-11T08:00Z', '2026-08-12T08:00Z']) {
     jest.useFakeTimers({ now: new Date(now) });
