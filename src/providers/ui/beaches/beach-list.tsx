@@ -10,6 +10,9 @@ import { ForecastFooter } from '../reading/data-notices';
 import type { Beach, Reading } from '@/config/model';
 import { SPACE } from '@/config/theme';
 
+/** The phones' default. The web's is twice that, and every keystroke redraws those rows. */
+const DRAW_AHEAD = 250;
+
 interface Props {
   rows: readonly { beach: Beach; km?: number }[];
   /** What the rows answer. When it changes, the list goes back to its top. */
@@ -53,6 +56,7 @@ export function BeachList({
           style={rowStyle}
         />
       )}
+      drawDistance={DRAW_AHEAD}
       ListHeaderComponent={header}
       ListEmptyComponent={empty}
       ListFooterComponent={
