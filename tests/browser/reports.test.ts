@@ -63,6 +63,19 @@ test('a queued report survives a restart and is sent with its age, its secret er
   expect((await feed(server))[0].createdAt).toBe('2026-08-10T07:37:00.000Z');
 });
 
+test('a report that gets no answer in time is queued, and arrives once', async () => {
+  const { phone, server, pass } = await island();
+  const page = await phone(BEACH, { position: MILLOR });
+  await page.seeLevel('Watch');
+  server.switches.delayMs = 9000;
+  await sendReport(page, 'Flag red');
+  await page.see('Saved, not sent yet');
+  server.switches.delayMs = 0;
+  await pass(0.75);
+  await page.waitForFunction(() => localStorage.outbox.includes('SENT'));
+  expect(await feed(server)).toMatchObject([{ type: 'FLAG_RED' }]);
+});
+
 test('a queued report is dropped after 2 h', async () => {
   const { phone, pass } = await island({ switches: { offline: true } });
   const page = await phone(BEACH, { position: MILLOR });

@@ -1,5 +1,3 @@
-import { source as axeSource } from 'axe-core';
-
 import { island, MILLOR } from './support/visit.ts';
 
 test('check 6: Nearby runs by distance, each row with a reason', async () => {
@@ -64,29 +62,4 @@ test('the language follows the device and changes without a restart', async () =
   await page.see('Sprache');
   await page.getByRole('radio', { name: 'Català' }).click();
   await page.see('Llengua');
-});
-
-test.each(['light', 'dark'])('Beach Detail has no axe violation in %s', async (colorScheme) => {
-  const page = await (await island()).phone('/beach/cala-millor', { colorScheme });
-  await page.seeLevel('Watch');
-  await page.getByTestId('day').first().click();
-  await page.evaluate(axeSource);
-  const { violations } = await page.evaluate('axe.run()');
-  expect(violations.map(({ id, nodes }) => [id, nodes[0].html])).toEqual([]);
-});
-
-test('nothing is clipped at 320 px and 200% text in German', async () => {
-  const page = await (
-    await island()
-  ).phone('/beach/cala-millor', { locale: 'de', viewport: { width: 320, height: 640 } });
-  await page.seeLevel('Aufpassen');
-  await page.addStyleTag({ content: 'html { font-size: 200% }' });
-  const clipped = await page
-    .locator('[dir=auto]')
-    .evaluateAll((texts) =>
-      texts
-        .filter((text) => text.getBoundingClientRect().right > 320 || text.scrollWidth > text.clientWidth + 1)
-        .map((text) => text.textContent),
-    );
-  expect(clipped).toEqual([]);
 });

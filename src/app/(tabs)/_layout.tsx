@@ -1,6 +1,7 @@
 import { Redirect } from 'expo-router';
-import { Tabs } from 'expo-router/js-tabs';
+import { BottomTabBar, Tabs } from 'expo-router/js-tabs';
 import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useLaunch } from '@/hooks/use-launch';
@@ -25,6 +26,11 @@ export default function TabsLayout(): ReactNode {
 
   return (
     <Tabs
+      tabBar={(props) => (
+        <View role="navigation">
+          <BottomTabBar {...props} />
+        </View>
+      )}
       screenOptions={{
         headerShown: false,
         tabBarLabelPosition: 'below-icon',
@@ -41,7 +47,13 @@ export default function TabsLayout(): ReactNode {
             tabBarAccessibilityLabel: t(`tabs.${name}`),
             tabBarIcon: ({ focused }) => <Icon name={icon} size={22} color={focused ? accent : muted} />,
             tabBarLabel: ({ focused }) => (
-              <Text variant="tab" bold={focused} numberOfLines={1} color={focused ? accent : muted}>
+              <Text
+                variant="tab"
+                bold={focused}
+                numberOfLines={1}
+                style={styles.label}
+                color={focused ? accent : muted}
+              >
                 {t(`tabs.${name}`)}
               </Text>
             ),
@@ -51,3 +63,8 @@ export default function TabsLayout(): ReactNode {
     </Tabs>
   );
 }
+
+const styles = StyleSheet.create({
+  // Takes over the tab's padding, which "Einstellungen" needs on a small phone.
+  label: { alignSelf: 'stretch', marginHorizontal: -5, maxWidth: '120%', textAlign: 'center' },
+});

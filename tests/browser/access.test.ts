@@ -1,0 +1,67 @@
+import { source as axeSource } from 'axe-core';
+
+import { island, MILLOR } from './support/visit.ts';
+
+const SCREENS = [
+  '/',
+  '/beach/cala-millor',
+  '/nearby',
+  '/guide',
+  '/first-aid',
+  '/method',
+  '/settings',
+  '/onboarding',
+];
+// A row is spoken as a sentence that starts with the beach's name and spells out its short weekdays.
+const AXE_RULES = { 'label-content-name-mismatch': { enabled: false } };
+
+async function open(path, settings) {
+  const { phone } = await island();
+  const page = await phone(path, { position: MILLOR, onboarded: path !== '/onboarding', ...settings });
+  await page.waitForFunction(() => localStorage.forecast && localStorage.reports);
+  if (path.startsWith('/beach')) await page.getByTestId('day').first().click();
+  if (path === '/nearby') await page.getByTestId('beach-row').first().waitFor();
+  return page;
+}
+
+describe.each(SCREENS)('%s', (path) => {
+  test.each(['light', 'dark'])('has no axe violation in %s', async (colorScheme) => {
+    const page = await open(path, { colorScheme });
+    await page.evaluate(axeSource);
+    const { violations } = await page.evaluate((rules) => window.axe.run({ rules }), AXE_RULES);
+    expect(violations.map(({ id, nodes }) => [id, nodes[0].html])).toEqual([]);
+  });
+
+  test('has no control under 44 px', async () => {
+    const page = await open(path, { viewport: { width: 320, height: 640 } });
+    const controls = await page
+      .locator('button, a, input, [role=radio], [role=tab]')
+      .filter({ visible: true })
+      .evaluateAll((all) =>
+        all.map((control) => [
+          control.ariaLabel ?? control.textContent,
+          control.offsetWidth,
+          control.offsetHeight,
+        ]),
+      );
+    expect(controls).not.toEqual([]);
+    expect(controls.filter(([, width, height]) => Math.min(width, height) < 44)).toEqual([]);
+  });
+
+  test('clips nothing at 320 px and 200% text in German', async () => {
+    const page = await open(path, { locale: 'de', viewport: { width: 320, height: 640 } });
+    await page.addStyleTag({ content: 'html { font-size: 200% }' });
+    const clipped = await page.locator('[dir=auto]').evaluateAll((texts) => {
+      const scrollsSideways = (node) =>
+        node && (getComputedStyle(node).overflowX === 'auto' || scrollsSideways(node.parentElement));
+      return texts
+        .filter(
+          (text) =>
+            (text.getBoundingClientRect().right > 320 && !scrollsSideways(text)) ||
+            text.scrollWidth > text.clientWidth + 1,
+        )
+        .map((text) => text.textContent);
+    });
+    expect(clipped).toEqual([]);
+  });
+});
