@@ -128,3 +128,11 @@ test('a report can be queued when the signal went before any beach was opened', 
   await page.tapButton('Back');
   await page.seeLevel('Elevated');
 });
+
+test('the sheet’s code is fetched once a beach is open, and not for the first screen', async () => {
+  const page = await (await island()).phone('/nearby', { position: MILLOR });
+  await page.see('Updated 09:40');
+  await page.clock.runFor(5000);
+  expect(page.sent.map((request) => request.url()).join()).not.toContain('bottom-sheet');
+  await Promise.all([page.waitForResponse(/bottom-sheet/), page.getByTestId('beach-row').first().click()]);
+});

@@ -88,11 +88,9 @@ function BeachDetail({ beach }: { beach: Beach }): ReactNode {
         </Section>
         <ForecastFooter />
       </Page>
-      {report.isOpen && (
-        <Sheet title={t('report.title', { beach: name })} onClose={report.close}>
-          <ReportForm {...report.form} />
-        </Sheet>
-      )}
+      <Sheet open={report.isOpen} title={t('report.title', { beach: name })} onClose={report.close}>
+        <ReportForm {...report.form} />
+      </Sheet>
     </>
   );
 }

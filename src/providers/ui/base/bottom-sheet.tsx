@@ -23,7 +23,7 @@ function Handle(): ReactNode {
 }
 
 /** Open while mounted. The Modal keeps focus inside it and gives it Android's back button. */
-export function Sheet({ title, onClose, children }: SheetProps): ReactNode {
+export function BottomSheet({ title, onClose, children }: SheetProps): ReactNode {
   const { t } = useWords();
   const { ground } = usePalette();
   const { top, bottom } = useSafeAreaInsets();

@@ -1,4 +1,4 @@
-import { lazy, type ReactNode, Suspense } from 'react';
+import { type ReactNode, useEffect, useState } from 'react';
 import { Modal } from 'react-native';
 
 import type { SheetProps } from './bottom-sheet';
@@ -16,21 +16,16 @@ function PlainSheet({ title, onClose, children }: SheetProps): ReactNode {
   );
 }
 
-// The sheet brings Reanimated and the gesture handler, a third of the app's JavaScript, so it loads apart.
-const load = (): Promise<{ default: typeof PlainSheet }> =>
-  import('./bottom-sheet').then(
-    (loaded) => ({ default: loaded.Sheet }),
-    () => ({ default: PlainSheet }),
-  );
-const BottomSheet = lazy(load);
-
-// This file is first run when a beach opens, and that reading comes first.
-setTimeout(load, SECOND_MS);
-
-export function Sheet(props: SheetProps): ReactNode {
-  return (
-    <Suspense>
-      <BottomSheet {...props} />
-    </Suspense>
-  );
+/** The sheet brings Reanimated and the gesture handler, a third of the app's JavaScript, so it loads apart. */
+export function Sheet({ open, ...props }: SheetProps & { open: boolean }): ReactNode {
+  const [loaded, setLoaded] = useState<{ BottomSheet: typeof PlainSheet }>();
+  useEffect(() => {
+    if (loaded) return;
+    const load = (): Promise<void> =>
+      import('./bottom-sheet').then(setLoaded, () => setLoaded({ BottomSheet: PlainSheet }));
+    // While it is closed, the screen's reading comes first.
+    const timer = setTimeout(load, open ? 0 : SECOND_MS);
+    return () => clearTimeout(timer);
+  }, [open, loaded]);
+  return open && loaded && <loaded.BottomSheet {...props} />;
 }
