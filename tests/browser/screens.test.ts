@@ -57,6 +57,17 @@ test('the map draws every pin, zooms to a coast and opens the nearest beach', as
   await page.see('Next three days');
 });
 
+test('on a small phone the map’s card comes into view with its own sample label', async () => {
+  const page = await (await island({ sample: true })).phone('/', { viewport: { width: 320, height: 568 } });
+  await page.see('Updated 09:40');
+  await page.getByTestId('outline-map').click();
+  await page.see('Sample data', page.getByTestId('preview'));
+  await page.waitForFunction(() => {
+    const box = (selector) => document.querySelector(selector).getBoundingClientRect();
+    return box('[data-testid=preview]').bottom <= box('[role=tablist]').top;
+  });
+});
+
 test('the language follows the device and changes without a restart', async () => {
   const page = await (await island()).phone('/settings', { locale: 'de-DE' });
   await page.see('Sprache');

@@ -69,6 +69,7 @@ export default function MapScreen(): ReactNode {
               <PreviewCard
                 beach={map.selected}
                 outlook={outlooks.get(map.selected.id)!}
+                status={status}
                 onOpen={openBeach}
                 onStep={step}
               />

@@ -1,4 +1,4 @@
-import { type ReactNode, useEffect, useRef } from 'react';
+import { type ReactNode, useEffect, useRef, useState } from 'react';
 import { ScrollView, type ScrollViewInstance, StyleSheet, View } from 'react-native';
 
 import { BeachMap } from './beach-map';
@@ -21,15 +21,18 @@ export function MapPanel({ notices, preview, ...map }: Props): ReactNode {
   const { t } = useWords();
   const { sea } = usePalette();
   const scroller = useRef<ScrollViewInstance>(null);
+  const [fold, setFold] = useState(0);
+  const [cardEnd, setCardEnd] = useState(0);
 
   useEffect(() => {
     // On a small phone the card would open below the fold.
-    if (map.selected) scroller.current?.scrollToEnd();
-  }, [map.selected]);
+    if (map.selected) scroller.current?.scrollTo({ y: Math.max(0, cardEnd + SPACE.s - fold) });
+  }, [map.selected, cardEnd, fold]);
 
   return (
     <ScrollView
       ref={scroller}
+      onLayout={({ nativeEvent }) => setFold(nativeEvent.layout.height)}
       contentContainerStyle={[layout.gutter, styles.panel]}
       keyboardShouldPersistTaps="handled"
     >
@@ -47,10 +50,15 @@ export function MapPanel({ notices, preview, ...map }: Props): ReactNode {
           <LevelLabel key={level} level={level} />
         ))}
       </View>
-      <View style={styles.below}>
+      <View
+        // Measured afresh when the card opens: the web reports a change of size, but not of place.
+        key={preview ? 'card' : 'hint'}
+        style={styles.below}
+        onLayout={({ nativeEvent }) => setCardEnd(nativeEvent.layout.y + nativeEvent.layout.height)}
+      >
         {preview || <Text style={styles.hint}>{t('map.hint')}</Text>}
-        <ForecastFooter />
       </View>
+      <ForecastFooter />
     </ScrollView>
   );
 }
@@ -60,6 +68,6 @@ const styles = StyleSheet.create({
   map: { flexGrow: 1, minHeight: 280, borderRadius: RADIUS.block, overflow: 'hidden' },
   legend: { justifyContent: 'center' },
   // Room for the card, so that the map does not move under the finger when one opens.
-  below: { minHeight: 232, justifyContent: 'space-between' },
+  below: { minHeight: 170 },
   hint: { paddingTop: SPACE.m },
 });
