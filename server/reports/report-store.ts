@@ -11,7 +11,7 @@ import { inTransaction } from '../database.ts';
 import { prepareStatements, type Statements, toReport } from './statements.ts';
 
 /** Each beach has this budget for warnings and again for the rest, so all-clears cannot silence a warning. */
-export const BUDGET = { reports: 6, windowMs: 10 * MINUTE_MS } as const;
+const BUDGET = { reports: 6, windowMs: 10 * MINUTE_MS } as const;
 
 /** Counted apart for stored and unknown ids, so that a flood of made-up ids cannot push out a real undo. */
 export const MAX_WITHDRAWN_IDS = 2000;

@@ -15,7 +15,7 @@ const within = (limit: number) => v.pipe(v.number(), v.minValue(-limit), v.maxVa
 export const IsoDateSchema = v.pipe(v.string(), v.isoDate(), parses);
 export const IsoTimeSchema = v.pipe(v.string(), v.isoTimestamp(), parses);
 
-export const ForecastDaySchema = v.object({
+const ForecastDaySchema = v.object({
   cellId: v.string(),
   date: IsoDateSchema,
   windSpeedMaxKmh: amount,

@@ -20,7 +20,7 @@ export function isAttemptDue(key: AttemptKey, everyMs: number): boolean {
   return isDue(last?.startedAt, last?.failed ? RETRY_FAILED_MS : everyMs, new Date());
 }
 
-export function refreshForecast(): Promise<void> {
+function refreshForecast(): Promise<void> {
   return attempt('forecast', async () => {
     const [reply] = await Promise.all([getForecast(), forecastCache.load()]);
     if (reply.kind !== 'ok') return false;

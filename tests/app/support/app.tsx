@@ -4,7 +4,7 @@ import { BEACH_BY_ID } from '../../../src/config/beaches.ts';
 import { forkTestServer } from '../../support/forked-server.ts';
 import { resetDevice, storageWith } from './device.js';
 
-export const NOW = '2026-08-10T07:40:00Z';
+const NOW = '2026-08-10T07:40:00Z';
 export const MILLOR = BEACH_BY_ID.get('cala-millor');
 export const BEACH = '/beach/cala-millor';
 export const ONSHORE = { windKmh: 14, windFromDeg: 90, waveM: 0.6, waveFromDeg: 100 };
@@ -14,7 +14,7 @@ const FRAME_MS = 17;
 let library;
 
 /** Lets frames pass until no request is under way. */
-export async function settle() {
+async function settle() {
   for (let quiet = 0; quiet < 3; quiet = device.inFlight ? 0 : quiet + 1) {
     await library.act(async () => {
       if (!device.inFlight) await jest.advanceTimersByTimeAsync(FRAME_MS);

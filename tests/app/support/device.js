@@ -18,6 +18,6 @@ export function resetDevice(changes = {}) {
   });
 }
 
-export const stored = (state) => JSON.stringify({ version: 1, state });
+const stored = (state) => JSON.stringify({ version: 1, state });
 export const storageWith = (prefs = {}) => ({ prefs: stored({ onboarded: true, ...prefs }) });
 export const savedState = (key) => JSON.parse(global.device.storage[key]).state;
