@@ -29,8 +29,10 @@ config.transformer.getTransformOptions = async (entryFiles, options, ...rest) =>
 };
 
 // date-fns-tz takes one function from the index of date-fns, which would bundle and run all 250 of them.
-config.resolver.resolveRequest = (context, name, platform) =>
-  context.resolveRequest(context, name === 'date-fns' ? 'date-fns/getDefaultOptions' : name, platform);
+config.resolver.resolveRequest = (context, name, platform) => {
+  const isThatImport = name === 'date-fns' && context.originModulePath.includes('date-fns-tz');
+  return context.resolveRequest(context, isThatImport ? 'date-fns/getDefaultOptions' : name, platform);
+};
 
 // These are written into the code, so a cached file would carry the previous build's server.
 config.cacheVersion = `${config.cacheVersion} ${apiUrl} ${mapboxToken}`;
