@@ -9,6 +9,7 @@ test('check 1: search works offline on a fresh install, over all 231 beaches', a
   const screen = await launch('/');
   await press('Next', 'Next', 'Next', 'Not now');
   await fire(screen.getByPlaceholderText('Search beaches'), 'changeText', 'a');
+  expect(screen.getAllByTestId('beach-row').length).toBeGreaterThan(5);
   const [list] = screen.container.queryAll(({ props }) => Array.isArray(props.data));
   const found = list.props.data.map(({ beach }) => beach.id);
   expect(BEACHES).toHaveLength(231);

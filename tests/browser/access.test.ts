@@ -13,13 +13,16 @@ const SCREENS = [
   '/onboarding',
 ];
 // A row is spoken as a sentence that starts with the beach's name and spells out its short weekdays.
-const AXE_RULES = { 'label-content-name-mismatch': { enabled: false } };
+const NEARBY_AXE_RULES = { 'label-content-name-mismatch': { enabled: false } };
 
 async function open(path, settings) {
   const { phone } = await island();
   const page = await phone(path, { position: MILLOR, onboarded: path !== '/onboarding', ...settings });
   await page.waitForFunction(() => localStorage.forecast && localStorage.reports);
-  if (path.startsWith('/beach')) await page.getByTestId('day').first().click();
+  if (path.startsWith('/beach')) {
+    await page.seeLevel(settings.locale === 'de' ? 'Aufpassen' : 'Watch');
+    await page.getByTestId('day').first().click();
+  }
   if (path === '/nearby') await page.getByTestId('beach-row').first().waitFor();
   return page;
 }
@@ -28,7 +31,8 @@ describe.each(SCREENS)('%s', (path) => {
   test.each(['light', 'dark'])('has no axe violation in %s', async (colorScheme) => {
     const page = await open(path, { colorScheme });
     await page.evaluate(axeSource);
-    const { violations } = await page.evaluate((rules) => window.axe.run({ rules }), AXE_RULES);
+    const rules = path === '/nearby' ? NEARBY_AXE_RULES : {};
+    const { violations } = await page.evaluate((options) => window.axe.run(options), { rules });
     expect(violations.map(({ id, nodes }) => [id, nodes[0].html])).toEqual([]);
   });
 
@@ -51,17 +55,20 @@ describe.each(SCREENS)('%s', (path) => {
   test('clips nothing at 320 px and 200% text in German', async () => {
     const page = await open(path, { locale: 'de', viewport: { width: 320, height: 640 } });
     await page.addStyleTag({ content: 'html { font-size: 200% }' });
-    const clipped = await page.locator('[dir=auto]').evaluateAll((texts) => {
-      const scrollsSideways = (node) =>
-        node && (getComputedStyle(node).overflowX === 'auto' || scrollsSideways(node.parentElement));
-      return texts
-        .filter(
-          (text) =>
-            (text.getBoundingClientRect().right > 320 && !scrollsSideways(text)) ||
-            text.scrollWidth > text.clientWidth + 1,
-        )
-        .map((text) => text.textContent);
-    });
+    // The map's coast chips scroll sideways, so they alone may pass the edge.
+    const clipped = await page
+      .locator('[dir=auto]')
+      .evaluateAll(
+        (texts, isMap) =>
+          texts
+            .filter(
+              (text) =>
+                (text.getBoundingClientRect().right > 320 && !(isMap && text.closest('[role=radio]'))) ||
+                text.scrollWidth > text.clientWidth + 1,
+            )
+            .map((text) => text.textContent),
+        path === '/',
+      );
     expect(clipped).toEqual([]);
   });
 });
