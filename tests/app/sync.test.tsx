@@ -1,3 +1,4 @@
+import { newReport } from '../support/api-client.ts';
 import {
   BEACH,
   device,
@@ -13,6 +14,8 @@ import {
 } from './support/app';
 
 const feed = async () => (await device.server.call('GET', '/reports/active')).body;
+const raiseRedFlag = (beachId) =>
+  device.server.call('POST', '/reports', newReport({ beachId, type: 'FLAG_RED' }));
 
 test('a queued report is sent as soon as the connection returns', async () => {
   device.position = MILLOR;
@@ -74,13 +77,7 @@ test('a tick or an unchanged feed leaves the pins and rows alone, and a new warn
   await press('Refresh');
   expect(pinsDrawn()).toBe(0);
 
-  const report = {
-    id: crypto.randomUUID(),
-    beachId: MILLOR.id,
-    type: 'FLAG_RED',
-    deleteSecretHash: '0'.repeat(64),
-  };
-  await device.server.call('POST', '/reports', report);
+  await raiseRedFlag(MILLOR.id);
   await press('Refresh');
   expect(screen.getByTestId('pins-ELEVATED')).toBeOnTheScreen();
   expect(pinsDrawn()).toBeGreaterThan(0);
@@ -90,7 +87,7 @@ test('a tick or an unchanged feed leaves the pins and rows alone, and a new warn
   circles.mockClear();
   await wait(16);
   expect(circles).not.toHaveBeenCalled();
-  await device.server.call('POST', '/reports', { ...report, id: crypto.randomUUID(), beachId: 'albercutx' });
+  await raiseRedFlag('albercutx');
   await press('Refresh');
   expect(screen.getByLabelText(/^Albercutx,.*Today: Elevated/)).toBeOnTheScreen();
 });
