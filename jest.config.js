@@ -6,7 +6,7 @@ const phone = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/tests/app/**/*.test.ts?(x)'],
   resolver: 'react-native-reanimated/jest/resolver',
-  setupFiles: ['<rootDir>/tests/app/support/jest-setup.js'],
+  setupFiles: ['jest', 'phone', 'screen'].map((part) => `<rootDir>/tests/app/support/${part}-setup.js`),
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   transformIgnorePatterns: [
     `/node_modules/(?!(${ESM_PACKAGES}))`,

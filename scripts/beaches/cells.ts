@@ -1,4 +1,4 @@
-import { angleBetweenDeg } from '../../src/utils/geo.ts';
+import { angleBetweenDeg } from '../../src/utils/geo/distance.ts';
 import { bearingDeg, distanceM, maxBy, toPoint, toSpot, type Spot } from './plane.ts';
 import { clearanceM, openingDeg, openWaterM, shoreWithin, swimOut, type Shore } from './shore.ts';
 

@@ -1,5 +1,5 @@
 import type { Point } from '../../src/config/model.ts';
-import { KM_PER_DEGREE, RADIANS_PER_DEGREE } from '../../src/utils/geo.ts';
+import { KM_PER_DEGREE, RADIANS_PER_DEGREE } from '../../src/utils/geo/distance.ts';
 
 /** Metres east and north on a flat map, which is true to within 1% across the island. */
 export interface Spot {

@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 
 import type { Beach, ForecastDay, IsoDate } from '../../src/config/model.ts';
-import { haversineKm } from '../../src/utils/geo.ts';
+import { haversineKm } from '../../src/utils/geo/distance.ts';
 import { date, identifier, number, orMissing, readTable } from './table.ts';
 
 /** Barcelona's Raval weather station, whose wind stands for every beach within reach. */

@@ -9,9 +9,9 @@ import {
   type SourceStatus,
 } from '../../src/config/model.ts';
 import { FORECAST_RULES } from '../../src/config/rules.ts';
-import { ageMs } from '../../src/utils/age.ts';
-import { addDays } from '../../src/utils/calendar.ts';
-import { islandDate } from '../../src/utils/island-time.ts';
+import { ageMs } from '../../src/utils/time/age.ts';
+import { addDays } from '../../src/utils/time/calendar.ts';
+import { islandDate } from '../../src/utils/time/island-time.ts';
 import { inSightingWindow } from '../sources/inaturalist.ts';
 import type { Sources } from './forecaster.ts';
 

@@ -3,7 +3,7 @@ import type { DatabaseSync } from 'node:sqlite';
 import { HOUR_MS, MINUTE_MS } from '../../src/config/durations.ts';
 import type { IsoTime, Source, SourceStatus } from '../../src/config/model.ts';
 import { FORECAST_RULES } from '../../src/config/rules.ts';
-import { ageMs } from '../../src/utils/age.ts';
+import { ageMs } from '../../src/utils/time/age.ts';
 import { type Clock, type Log, messageOf } from '../context.ts';
 import { UnreachableError } from '../sources/provider-client.ts';
 

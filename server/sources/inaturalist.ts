@@ -3,8 +3,8 @@ import * as v from 'valibot';
 import { IsoDateSchema } from '../../src/api/contract.ts';
 import type { IsoDate, Point, Sighting } from '../../src/config/model.ts';
 import { SCORE_RULES } from '../../src/config/rules.ts';
-import { addDays } from '../../src/utils/calendar.ts';
-import { KM_PER_DEGREE, RADIANS_PER_DEGREE } from '../../src/utils/geo.ts';
+import { addDays } from '../../src/utils/time/calendar.ts';
+import { KM_PER_DEGREE, RADIANS_PER_DEGREE } from '../../src/utils/geo/distance.ts';
 import { parseReply } from './provider-client.ts';
 
 /** True jellyfish (Scyphozoa), box jellyfish (Cubozoa) and the Portuguese man o' war. */

@@ -3,8 +3,8 @@ import * as v from 'valibot';
 import { ISLAND_TIME_ZONE } from '../../src/config/island.ts';
 import type { Cell, IsoDate, IsoTime } from '../../src/config/model.ts';
 import { FORECAST_RULES } from '../../src/config/rules.ts';
-import { addDays } from '../../src/utils/calendar.ts';
-import { islandDate } from '../../src/utils/island-time.ts';
+import { addDays } from '../../src/utils/time/calendar.ts';
+import { islandDate } from '../../src/utils/time/island-time.ts';
 import { parseReply } from './provider-client.ts';
 
 /** One more than is shown, so that a copy fetched before midnight still covers the outlook after it. */

@@ -1,6 +1,6 @@
 import { gzipSync } from 'node:zlib';
 
-import { haversineKm, KM_PER_DEGREE, RADIANS_PER_DEGREE } from '../utils/geo.ts';
+import { haversineKm, KM_PER_DEGREE, RADIANS_PER_DEGREE } from '../utils/geo/distance.ts';
 import { BEACH_BY_ID, BEACHES } from './beaches.ts';
 import { CELLS } from './cells.ts';
 import { COASTS, LANGUAGES } from './model.ts';

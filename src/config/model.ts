@@ -22,7 +22,8 @@ export const REPORT_TYPES = [
   'NO_JELLYFISH',
 ] as const;
 export type ReportType = (typeof REPORT_TYPES)[number];
-export type WarningType = 'FLAG_RED' | 'FLAG_JELLYFISH' | 'JELLYFISH_SEEN';
+export type JellyfishWarningType = 'FLAG_JELLYFISH' | 'JELLYFISH_SEEN';
+export type WarningType = 'FLAG_RED' | JellyfishWarningType;
 
 export const SOURCES = ['wind', 'waves', 'sightings'] as const;
 export type Source = (typeof SOURCES)[number];
@@ -43,7 +44,15 @@ export interface Beach extends Point {
   cellId: string;
   municipality: string;
   aliases: string[];
+  /** A long beach's waterline, from one end to the other. */
+  shore?: Point[];
+  surface?: Surface;
+  lengthM?: number;
+  access?: 'EASY' | 'HARD';
 }
+
+export const SURFACES = ['SAND', 'PEBBLES', 'ROCK', 'MIXED'] as const;
+export type Surface = (typeof SURFACES)[number];
 
 /** The point in open water whose weather stands for the beaches that name it. */
 export interface Cell extends Point {
@@ -77,9 +86,29 @@ export interface Report {
   createdAt: IsoTime;
 }
 
+/** All that is kept of a jellyfish report after the report itself: its beach and its date on the island. */
+export interface Mark {
+  beachId: string;
+  date: IsoDate;
+}
+
+/** The past week's marks around one beach. The last three fields describe the newest of them. */
+export interface SeenNearby {
+  days: number;
+  beachId: string;
+  km: number;
+  daysAgo: number;
+}
+
 export interface SourceStatus {
   fetchedAt: IsoTime | null;
   stale: boolean;
+}
+
+export interface NamedSighting {
+  taxon: string;
+  km: number;
+  daysAgo: number;
 }
 
 export interface ReasonParams {
@@ -87,9 +116,19 @@ export interface ReasonParams {
   SWELL_SHOREWARD: { heightM: number; fromDeg: number };
   SEASON: { month: number; peak: boolean };
   /** Describes the strongest sighting; `daysAgo` is its real age today, whichever day is being read. */
-  SIGHTING: { taxon: string; km: number; daysAgo: number; others: number };
-  /** Describes the newest of the reports that decide the level. */
-  REPORT: { type: WarningType | 'NO_JELLYFISH'; minutesAgo: number; effect: 'RAISED' | 'KEPT' | 'LOWERED' };
+  SIGHTING: NamedSighting & {
+    others: number;
+    /** The one of those others that stings worst, if it stings worse than the strongest. */
+    worse?: NamedSighting;
+  };
+  /** Describes the newest red flag, or else the newest of the reports that decide the level. */
+  REPORT: {
+    type: WarningType | 'NO_JELLYFISH';
+    minutesAgo: number;
+    effect: 'RAISED' | 'KEPT' | 'LOWERED';
+    /** The newest jellyfish warning that stands beside a red flag. */
+    jellyfish?: { type: JellyfishWarningType; minutesAgo: number };
+  };
 }
 
 export type ReasonKind = keyof ReasonParams;
@@ -127,14 +166,3 @@ export interface FetchedReports {
   reports: Report[];
   checkedAt: IsoTime;
 }
-
-export interface Fix extends Point {
-  errorM: number;
-  takenAt: IsoTime;
-}
-
-export type Whereabouts = { kind: 'fix'; fix: Fix } | { kind: 'denied'; canAsk: boolean } | { kind: 'noFix' };
-
-/** Why the arrival notification switched itself off. */
-export const ARRIVAL_BLOCKS = ['notifications', 'location', 'backgroundLocation', 'unavailable'] as const;
-export type ArrivalBlock = (typeof ARRIVAL_BLOCKS)[number];

@@ -41,6 +41,13 @@ export const REPORT_RULES = {
   feedTrustedForMs: 15 * MINUTE_MS,
 } as const;
 
+export const SEEN_NEARBY_RULES = { withinKm: 3, withinDays: 7 } as const;
+
+export const LOWER_NEARBY_RULES = { withinKm: 25, offers: 3, clearOfRedFlagKm: 3 } as const;
+
+/** Clocks that differ by no more than this count as agreeing. */
+export const CLOCK_TOLERANCE_MS = 2 * MINUTE_MS;
+
 export const REQUEST_TIMEOUT_MS = 8 * SECOND_MS;
 
 /** Also the number of geofences, which iOS caps at 20. */

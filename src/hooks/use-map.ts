@@ -6,7 +6,7 @@ import { OUTLINE } from '@/config/outline';
 import type { MapProps } from '@/providers/ui/map/map-props';
 import { stepAlongCoast } from '@/utils/map/along-coast';
 import { boundsOf } from '@/utils/map/projection';
-import { nearestBeaches } from '@/utils/nearby';
+import { nearestBeaches } from '@/utils/geo/nearest-beaches';
 
 interface MapState {
   coast: Coast | null;

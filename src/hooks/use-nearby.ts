@@ -2,7 +2,7 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useMemo } from 'react';
 
 import { useWhereabouts } from './use-whereabouts';
-import { type BeachAtDistance, nearestBeaches } from '@/utils/nearby';
+import { type BeachAtDistance, nearestBeaches } from '@/utils/geo/nearest-beaches';
 
 export function useNearby(): ReturnType<typeof useWhereabouts> & { rows: BeachAtDistance[] } {
   const focused = useIsFocused();

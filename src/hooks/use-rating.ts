@@ -4,8 +4,8 @@ import { useEffect } from 'react';
 import { showReviewSheet } from '@/api/device/review';
 import { SECOND_MS } from '@/config/durations';
 import { prefs } from '@/providers/stores/prefs';
-import { islandDate } from '@/utils/island-time';
-import { isRatingDue, withUsefulDay } from '@/utils/useful-days';
+import { islandDate } from '@/utils/time/island-time';
+import { isRatingDue, withUsefulDay } from '@/utils/rating/useful-days';
 
 /** Long enough to read the level first, and for someone after first aid to have moved on. */
 const READING_TIME_MS = 5 * SECOND_MS;

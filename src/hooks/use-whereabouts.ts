@@ -2,7 +2,7 @@ import { useCallback, useEffect, useRef, useState } from 'react';
 
 import { onForeground } from '@/api/device/app-events';
 import { askForLocation, findWhereabouts } from '@/api/device/location';
-import type { Whereabouts } from '@/config/model';
+import type { Whereabouts } from '@/config/whereabouts';
 import { watchAround } from '@/providers/arrival/watch';
 
 interface Locator {

@@ -1,5 +1,5 @@
-import { addDays } from '../../src/utils/calendar.ts';
-import { KM_PER_DEGREE } from '../../src/utils/geo.ts';
+import { addDays } from '../../src/utils/time/calendar.ts';
+import { KM_PER_DEGREE } from '../../src/utils/geo/distance.ts';
 
 export const minutesBefore = (now, minutes) => new Date(now.getTime() - minutes * 60_000).toISOString();
 

@@ -1,8 +1,8 @@
 import * as Location from 'expo-location';
 
 import { SECOND_MS } from '@/config/durations';
-import type { Whereabouts } from '@/config/model';
-import { within } from '@/utils/within';
+import type { Whereabouts } from '@/config/whereabouts';
+import { withTimeLimit } from '@/api/time-limit';
 
 const FIX_TIMEOUT_MS = 20 * SECOND_MS;
 
@@ -18,7 +18,7 @@ export async function findWhereabouts(): Promise<Whereabouts> {
   try {
     const { granted, canAskAgain } = await Location.getForegroundPermissionsAsync();
     if (!granted) return { kind: 'denied', canAsk: canAskAgain };
-    const position = await within(FIX_TIMEOUT_MS, Location.getCurrentPositionAsync(FRESH_FIX));
+    const position = await withTimeLimit(FIX_TIMEOUT_MS, Location.getCurrentPositionAsync(FRESH_FIX));
     if (!position) return { kind: 'noFix' };
     const { latitude: lat, longitude: lon, accuracy } = position.coords;
     return {

@@ -25,14 +25,14 @@ export default function SettingsScreen(): ReactNode {
       <Section title={t('settings.language')}>
         <LanguagePicker {...language} />
       </Section>
-      <Section title={t('settings.arrival.title')}>
+      <Section title={t('arrival.title')}>
         <ArrivalSwitch {...arrival} />
       </Section>
       <Section title={t('settings.freshness.title')}>
         <SampleNotice status={readings.status} />
         <FreshnessList sources={sources} now={readings.now} />
       </Section>
-      <Section title={t('settings.credits.title')}>
+      <Section title={t('credits.title')}>
         <CreditList />
       </Section>
       <Section title={t('settings.about')}>

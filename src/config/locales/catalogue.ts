@@ -1,26 +1,44 @@
-import { guide as caGuide } from './ca/guide.ts';
-import { reading as caReading } from './ca/reading.ts';
-import { screens as caScreens } from './ca/screens.ts';
-import { guide as deGuide } from './de/guide.ts';
-import { reading as deReading } from './de/reading.ts';
-import { screens as deScreens } from './de/screens.ts';
-import { guide as enGuide } from './en/guide.ts';
-import { reading as enReading } from './en/reading.ts';
-import { screens as enScreens } from './en/screens.ts';
-import { guide as esGuide } from './es/guide.ts';
-import { reading as esReading } from './es/reading.ts';
-import { screens as esScreens } from './es/screens.ts';
 import type { Language } from '../model.ts';
-import type { Translation } from './translation.ts';
+import { app } from './app.ts';
+import { arrival } from './arrival.ts';
+import { beach } from './beach.ts';
+import { credits } from './credits.ts';
+import { data } from './data.ts';
+import { firstAid } from './first-aid.ts';
+import { format } from './format.ts';
+import { guide } from './guide.ts';
+import { location } from './location.ts';
+import { map } from './map.ts';
+import { method } from './method.ts';
+import { onboarding } from './onboarding.ts';
+import { reading } from './reading.ts';
+import { reason } from './reason.ts';
+import { report } from './report.ts';
+import { search } from './search.ts';
+import { settings } from './settings.ts';
 
-const en = { ...enReading, ...enScreens, ...enGuide };
-
-export const CATALOGUE: Record<Language, Translation<typeof en>> = {
-  en,
-  de: { ...deReading, ...deScreens, ...deGuide },
-  es: { ...esReading, ...esScreens, ...esGuide },
-  ca: { ...caReading, ...caScreens, ...caGuide },
-};
+// eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- the texts are the type
+export function catalogueIn(language: Language) {
+  return {
+    ...app[language],
+    ...arrival[language],
+    ...beach[language],
+    ...credits[language],
+    ...data[language],
+    ...firstAid[language],
+    ...format[language],
+    ...guide[language],
+    ...location[language],
+    ...map[language],
+    ...method[language],
+    ...onboarding[language],
+    ...reading[language],
+    ...reason[language],
+    ...report[language],
+    ...search[language],
+    ...settings[language],
+  };
+}
 
 /** Each in its own language, so that someone lost in the wrong one can find theirs. */
 export const LANGUAGE_NAMES: Record<Language, string> = {
@@ -32,6 +50,6 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
 
 declare module 'i18next' {
   interface CustomTypeOptions {
-    resources: { translation: typeof en };
+    resources: { translation: ReturnType<typeof catalogueIn> };
   }
 }

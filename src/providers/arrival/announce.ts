@@ -7,9 +7,9 @@ import { loadStores } from '@/providers/stores/load';
 import { prefs } from '@/providers/stores/prefs';
 import { currentReadings, dataStatus } from '@/providers/stores/readings';
 import { refreshIslandIfDue } from '@/providers/sync/refresh';
-import { islandDate } from '@/utils/island-time';
+import { islandDate } from '@/utils/time/island-time';
 import { arrivalMessage } from '@/utils/reading/arrival-message';
-import { within } from '@/utils/within';
+import { withTimeLimit } from '@/api/time-limit';
 
 /** The system gives a background start only about ten seconds. */
 const REFRESH_WAIT_MS = 4 * SECOND_MS;
@@ -30,7 +30,7 @@ export async function announceArrival(beachId: string): Promise<void> {
   if (!beach || !(await claimToday())) return;
   await loadStores();
   // Only island-wide requests: asking about this beach would tell the server where the user is.
-  await within(REFRESH_WAIT_MS, refreshIslandIfDue());
+  await withTimeLimit(REFRESH_WAIT_MS, refreshIslandIfDue());
   tick();
   const readings = currentReadings();
   const today = readings.outlooks.get(beachId)![0]!;

@@ -1,10 +1,11 @@
 import { arrivalAlerts } from '@/api/device/arrival/alerts';
 import { arrivalNotifier } from '@/api/device/arrival/notifier';
 import { findWhereabouts } from '@/api/device/location';
-import type { ArrivalBlock, Point } from '@/config/model';
+import type { Point } from '@/config/model';
+import type { ArrivalBlock } from '@/config/whereabouts';
 import { currentWords } from '@/providers/language';
 import { prefs } from '@/providers/stores/prefs';
-import { nearestBeaches } from '@/utils/nearby';
+import { nearestBeaches } from '@/utils/geo/nearest-beaches';
 
 /** The ids last registered. Kept in memory only, as they tell roughly where the user is. */
 let watched: string | undefined;
@@ -32,9 +33,7 @@ export async function watchAround(position: Point): Promise<void> {
 }
 
 function missingPermission(mode: 'ask' | 'check'): Promise<ArrivalBlock | null> {
-  return arrivalAlerts
-    .missingPermission(mode, currentWords().t('settings.arrival.title'))
-    .catch(() => 'unavailable');
+  return arrivalAlerts.missingPermission(mode, currentWords().t('arrival.title')).catch(() => 'unavailable');
 }
 
 export async function switchArrivalOn(): Promise<void> {

@@ -2,7 +2,8 @@ import * as v from 'valibot';
 
 import { persistedStore } from './persisted-store';
 import { IsoDateSchema } from '@/api/contract';
-import { ARRIVAL_BLOCKS, LANGUAGES } from '@/config/model';
+import { LANGUAGES } from '@/config/model';
+import { ARRIVAL_BLOCKS } from '@/config/whereabouts';
 
 const offByDefault = v.fallback(v.boolean(), false);
 
@@ -17,5 +18,7 @@ export const prefs = persistedStore(
     lastNotifiedDate: v.fallback(v.nullable(IsoDateSchema), null),
     usefulDays: v.fallback(v.array(IsoDateSchema), []),
     ratingAsked: offByDefault,
+    savedBeachIds: v.fallback(v.array(v.string()), []),
+    placeName: v.fallback(v.nullable(v.string()), null),
   }),
 );

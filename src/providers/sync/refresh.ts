@@ -5,11 +5,11 @@ import { attempt, type AttemptKey, useAttempts } from '@/providers/stores/attemp
 import { forecastCache } from '@/providers/stores/forecast';
 import { outbox } from '@/providers/stores/outbox';
 import { reportCache } from '@/providers/stores/reports';
-import { ageMs, isDue } from '@/utils/age';
-import { addDays } from '@/utils/calendar';
-import { islandDate } from '@/utils/island-time';
+import { ageMs, isDue } from '@/utils/time/age';
+import { addDays } from '@/utils/time/calendar';
+import { islandDate } from '@/utils/time/island-time';
 import { isStale } from '@/utils/reading/data-status';
-import { mergeReply } from '@/utils/reply-merge';
+import { mergeReply } from '@/utils/forecast/merge-reply';
 
 const RETRY_FAILED_MS = 30 * SECOND_MS;
 const RETRY_STALE_MS = 5 * MINUTE_MS;

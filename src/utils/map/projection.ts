@@ -1,5 +1,5 @@
 import type { Point } from '../../config/model.ts';
-import { RADIANS_PER_DEGREE } from '../geo.ts';
+import { RADIANS_PER_DEGREE } from '../geo/distance.ts';
 
 export interface Bounds {
   south: number;

@@ -1,7 +1,7 @@
 import { HOUR_MS } from '../../config/durations.ts';
 import type { IsoTime, Reading, SourceStatus } from '../../config/model.ts';
 import { FORECAST_RULES } from '../../config/rules.ts';
-import { ageMs } from '../age.ts';
+import { ageMs } from '../time/age.ts';
 import { formatMoment } from '../text/format.ts';
 import type { Words } from '../text/words.ts';
 

@@ -2,8 +2,8 @@ import * as fc from 'fast-check';
 
 import { fiveDays, minutesBefore, report, weather } from '../../../tests/support/builders.ts';
 import { REPORT_TYPES } from '../../config/model.ts';
-import { addDays, daysBetween } from '../calendar.ts';
-import { haversineKm } from '../geo.ts';
+import { addDays, daysBetween } from '../time/calendar.ts';
+import { haversineKm } from '../geo/distance.ts';
 import { outlooksFor } from './outlook.ts';
 import { wholeShares } from './shares.ts';
 

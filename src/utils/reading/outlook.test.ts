@@ -1,5 +1,5 @@
 import { fiveDays, minutesBefore, northOf, report, weather } from '../../../tests/support/builders.ts';
-import { addDays } from '../calendar.ts';
+import { addDays } from '../time/calendar.ts';
 import { outlooksFor } from './outlook.ts';
 import { wholeShares } from './shares.ts';
 

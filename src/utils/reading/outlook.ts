@@ -1,9 +1,9 @@
 import { HOUR_MS } from '../../config/durations.ts';
 import type { Beach, ForecastDay, IsoDate, Reading, Reason, Report, Sighting } from '../../config/model.ts';
 import { FORECAST_RULES } from '../../config/rules.ts';
-import { ageMs } from '../age.ts';
-import { addDays, monthOf } from '../calendar.ts';
-import { islandDate } from '../island-time.ts';
+import { ageMs } from '../time/age.ts';
+import { addDays, monthOf } from '../time/calendar.ts';
+import { islandDate } from '../time/island-time.ts';
 import { activeReportsByBeach, withReports } from './overrides.ts';
 import { byPoints, levelOf, scoreOf, seasonReason, swellReason, windReason } from './score.ts';
 import { indexSightings, sightingReasons } from './sightings.ts';

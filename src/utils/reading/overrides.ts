@@ -9,7 +9,7 @@ import type {
   WarningType,
 } from '../../config/model.ts';
 import { REPORT_RULES } from '../../config/rules.ts';
-import { ageMs } from '../age.ts';
+import { ageMs } from '../time/age.ts';
 
 const ONE_STEP_LOWER: Partial<Record<Level, Level>> = { ELEVATED: 'WATCH', WATCH: 'LOW' };
 

@@ -1,6 +1,6 @@
 import type { ForecastDay, Level, Reason } from '../../config/model.ts';
 import { SCORE_RULES } from '../../config/rules.ts';
-import { angleBetweenDeg, RADIANS_PER_DEGREE } from '../geo.ts';
+import { angleBetweenDeg, RADIANS_PER_DEGREE } from '../geo/distance.ts';
 
 const { wind, swell, season } = SCORE_RULES;
 

@@ -1,4 +1,4 @@
-import { CATALOGUE } from '../../config/locales/catalogue.ts';
+import { catalogueIn } from '../../config/locales/catalogue.ts';
 import { LANGUAGES, LEVELS } from '../../config/model.ts';
 import { SPECIES } from '../../config/species.ts';
 import { formatAge, formatDay, formatMoment, formatMonthRange } from '../text/format.ts';
@@ -85,7 +85,7 @@ const textsOf = (tree, path = '') =>
   );
 const placeholdersOf = (language) =>
   Object.fromEntries(
-    textsOf(CATALOGUE[language]).map(([key, text]) => [key, (text.match(/{{\w+}}/g) ?? []).sort()]),
+    textsOf(catalogueIn(language)).map(([key, text]) => [key, (text.match(/{{\w+}}/g) ?? []).sort()]),
   );
 
 describe.each(LANGUAGES)('in %s', (language) => {
@@ -112,7 +112,7 @@ describe.each(LANGUAGES)('in %s', (language) => {
 
   test('nothing says safe or gives a percentage', () => {
     expect(
-      textsOf(CATALOGUE[language]).filter(([, text]) => /\b(safe|sicher|segur[oa]?s?)\b|%/i.test(text)),
+      textsOf(catalogueIn(language)).filter(([, text]) => /\b(safe|sicher|segur[oa]?s?)\b|%/i.test(text)),
     ).toEqual([]);
   });
 

@@ -1,7 +1,7 @@
 import type { IsoDate, Point, Reason, Sighting } from '../../config/model.ts';
 import { FORECAST_RULES, SCORE_RULES } from '../../config/rules.ts';
-import { daysBetween } from '../calendar.ts';
-import { haversineKm, KM_PER_DEGREE, RADIANS_PER_DEGREE } from '../geo.ts';
+import { daysBetween } from '../time/calendar.ts';
+import { haversineKm, KM_PER_DEGREE, RADIANS_PER_DEGREE } from '../geo/distance.ts';
 
 const rules = SCORE_RULES.sighting;
 

@@ -1,6 +1,6 @@
 import type { FetchedReports, OwnReport, Report } from '../../config/model.ts';
 import { REPORT_RULES } from '../../config/rules.ts';
-import { ageMs } from '../age.ts';
+import { ageMs } from '../time/age.ts';
 import { distinctNewestFirst, isWarning } from '../reading/overrides.ts';
 import { stands } from './own-reports.ts';
 

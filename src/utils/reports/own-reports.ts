@@ -1,7 +1,7 @@
 import { MINUTE_MS } from '../../config/durations.ts';
 import type { OwnReport } from '../../config/model.ts';
 import { REPORT_RULES } from '../../config/rules.ts';
-import { ageMs } from '../age.ts';
+import { ageMs } from '../time/age.ts';
 
 /** Not undone, refused or expired. */
 export function stands(report: OwnReport): boolean {

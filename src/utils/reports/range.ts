@@ -1,7 +1,8 @@
-import type { Point, Whereabouts } from '../../config/model.ts';
+import type { Point } from '../../config/model.ts';
+import type { Whereabouts } from '../../config/whereabouts.ts';
 import { REPORT_RULES } from '../../config/rules.ts';
-import { ageMs } from '../age.ts';
-import { haversineKm } from '../geo.ts';
+import { ageMs } from '../time/age.ts';
+import { haversineKm } from '../geo/distance.ts';
 
 export type RangeCheck =
   | { kind: 'atBeach' }

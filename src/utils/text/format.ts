@@ -5,8 +5,8 @@ import { enUS } from 'date-fns/locale/en-US';
 import { es } from 'date-fns/locale/es';
 
 import type { Beach, IsoDate, IsoTime } from '../../config/model.ts';
-import { monthOf } from '../calendar.ts';
-import { islandClock, islandDate } from '../island-time.ts';
+import { monthOf } from '../time/calendar.ts';
+import { islandClock, islandDate } from '../time/island-time.ts';
 import type { Words } from './words.ts';
 
 const DATE_LOCALES = { en: enUS, de, es, ca };

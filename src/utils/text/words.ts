@@ -1,6 +1,6 @@
 import { createInstance, type i18n, type TFunction } from 'i18next';
 
-import { CATALOGUE } from '../../config/locales/catalogue.ts';
+import { catalogueIn } from '../../config/locales/catalogue.ts';
 import { type Language, type LanguageChoice, LANGUAGES } from '../../config/model.ts';
 
 /** All that is needed to put something into one language. */
@@ -13,7 +13,7 @@ export function createTranslator(language: Language): i18n {
   const translator = createInstance();
   void translator.init({
     lng: language,
-    resources: { [language]: { translation: CATALOGUE[language] } },
+    resources: { [language]: { translation: catalogueIn(language) } },
     initAsync: false,
     // Texts end up in React and in notifications, neither of which reads them as HTML.
     interpolation: { escapeValue: false },

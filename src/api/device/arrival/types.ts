@@ -1,4 +1,5 @@
-import type { ArrivalBlock, Beach } from '@/config/model';
+import type { Beach } from '@/config/model';
+import type { ArrivalBlock } from '@/config/whereabouts';
 import type { ArrivalMessage } from '@/utils/reading/arrival-message';
 
 export interface ArrivalNotifier {

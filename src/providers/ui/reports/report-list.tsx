@@ -8,7 +8,7 @@ import { useWords } from '../base/use-words';
 import { HOUR_MS, MINUTE_MS } from '@/config/durations';
 import type { IsoTime } from '@/config/model';
 import { REPORT_RULES } from '@/config/rules';
-import { ageMs } from '@/utils/age';
+import { ageMs } from '@/utils/time/age';
 import type { ListedReport } from '@/utils/reports/known-reports';
 import { formatAge, formatMoment } from '@/utils/text/format';
 import type { Words } from '@/utils/text/words';

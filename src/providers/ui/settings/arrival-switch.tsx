@@ -7,7 +7,7 @@ import { OpenSettingsButton, type SettingsHandOff } from '../base/open-settings-
 import { Text } from '../base/text';
 import { usePalette } from '../base/use-palette';
 import { useWords } from '../base/use-words';
-import type { ArrivalBlock } from '@/config/model';
+import type { ArrivalBlock } from '@/config/whereabouts';
 
 export interface ArrivalSwitchProps {
   supported: boolean;
@@ -20,23 +20,23 @@ export interface ArrivalSwitchProps {
 export function ArrivalSwitch({ supported, on, block, settings, onChange }: ArrivalSwitchProps): ReactNode {
   const { t } = useWords();
   const { level, muted } = usePalette();
-  if (!supported) return <Notice icon="smartphone" text={t('settings.arrival.needsPhone')} />;
+  if (!supported) return <Notice icon="smartphone" text={t('arrival.needsPhone')} />;
   return (
     <>
       <View style={layout.row}>
-        <Text style={layout.fill}>{t('settings.arrival.label')}</Text>
+        <Text style={layout.fill}>{t('arrival.label')}</Text>
         <Switch
-          aria-label={t('settings.arrival.label')}
+          aria-label={t('arrival.label')}
           value={on}
           onValueChange={onChange}
           trackColor={{ true: level.LOW.mark, false: muted }}
         />
       </View>
       <Text variant="small" muted>
-        {t('settings.arrival.text')}
+        {t('arrival.text')}
       </Text>
       {block && (
-        <Notice icon="bell-off" text={t(`settings.arrival.off.${block}`)}>
+        <Notice icon="bell-off" text={t(`arrival.off.${block}`)}>
           <OpenSettingsButton {...settings} />
         </Notice>
       )}

@@ -11,7 +11,7 @@ export function CreditList(): ReactNode {
   const { t } = useWords();
   return CREDITS.map(({ id, links }) => (
     <View key={id}>
-      <Text variant="small">{t(`settings.credits.${id}`)}</Text>
+      <Text variant="small">{t(`credits.${id}`)}</Text>
       <View style={layout.wrap}>
         {links.map((link) => (
           <TextLink key={link.url} {...link} />

@@ -1,8 +1,8 @@
 import { formatInTimeZone } from 'date-fns-tz/formatInTimeZone';
 
-import { MINUTE_MS } from '../config/durations.ts';
-import { ISLAND_TIME_ZONE } from '../config/island.ts';
-import type { IsoDate } from '../config/model.ts';
+import { MINUTE_MS } from '../../config/durations.ts';
+import { ISLAND_TIME_ZONE } from '../../config/island.ts';
+import type { IsoDate } from '../../config/model.ts';
 
 // Only the offset is asked of date-fns-tz. Its wall clock passes through the phone's own zone, and so
 // comes out an hour late when the island's time falls in the hour that this zone skips in spring.

@@ -1,5 +1,5 @@
-import { DAY_MS } from '../config/durations.ts';
-import type { IsoDate } from '../config/model.ts';
+import { DAY_MS } from '../../config/durations.ts';
+import type { IsoDate } from '../../config/model.ts';
 
 // A bare ISO date parses as UTC midnight, and UTC has no clock changes, so every step is one whole day.
 

@@ -1,7 +1,7 @@
-import { BEACHES } from '../config/beaches.ts';
-import type { Beach, Point } from '../config/model.ts';
-import { NEARBY_COUNT } from '../config/rules.ts';
-import { haversineKm } from './geo.ts';
+import { BEACHES } from '../../config/beaches.ts';
+import type { Beach, Point } from '../../config/model.ts';
+import { NEARBY_COUNT } from '../../config/rules.ts';
+import { haversineKm } from './distance.ts';
 
 export interface BeachAtDistance {
   beach: Beach;

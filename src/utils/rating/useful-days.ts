@@ -1,5 +1,5 @@
-import type { IsoDate } from '../config/model.ts';
-import { RATING_RULES } from '../config/rules.ts';
+import type { IsoDate } from '../../config/model.ts';
+import { RATING_RULES } from '../../config/rules.ts';
 
 export function withUsefulDay(days: readonly IsoDate[], today: IsoDate): IsoDate[] {
   return [...new Set([...days, today])].slice(-RATING_RULES.usefulDaysKept);

@@ -5,8 +5,8 @@ import {
   type Source,
   SOURCES,
   type SourceStatus,
-} from '../config/model.ts';
-import { mergeForecastDays } from './forecast-merge.ts';
+} from '../../config/model.ts';
+import { mergeForecastDays } from './merge-days.ts';
 
 interface IslandForecast {
   days: ForecastDay[];

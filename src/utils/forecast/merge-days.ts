@@ -1,4 +1,4 @@
-import type { ForecastDay, IsoDate } from '../config/model.ts';
+import type { ForecastDay, IsoDate } from '../../config/model.ts';
 
 /** A row replaces an older one for its cell and date, a missing row leaves the old one to age. */
 export function mergeForecastDays<Row extends Pick<ForecastDay, 'cellId' | 'date'>>(

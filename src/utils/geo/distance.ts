@@ -1,4 +1,4 @@
-import type { Point } from '../config/model.ts';
+import type { Point } from '../../config/model.ts';
 
 const EARTH_RADIUS_KM = 6371;
 

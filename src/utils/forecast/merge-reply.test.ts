@@ -1,5 +1,5 @@
-import { fiveDays, weather } from '../../tests/support/builders.ts';
-import { mergeReply } from './reply-merge.ts';
+import { fiveDays, weather } from '../../../tests/support/builders.ts';
+import { mergeReply } from './merge-reply.ts';
 
 const TODAY = '2026-08-10';
 const AT = `${TODAY}T06:00:00.000Z`;
