@@ -11,11 +11,15 @@ export interface DataStatus {
   sample: boolean;
   /** The newest forecast row held, however old. */
   newestAt: IsoTime | null;
+  /** The forecast is being asked for, and has not failed yet. */
   loading: boolean;
-  /** The last attempt to reach the server failed. */
+  /** The last request for the forecast failed. */
   unreachable: boolean;
+  wind?: Check;
+  waves?: Check;
   sightings: Check;
   reports: Check;
+  marks?: Check;
 }
 
 export type Check = 'checked' | 'checking' | 'unchecked';
