@@ -5,3 +5,10 @@ import type { Beach } from './model.ts';
 export const BEACHES = beaches as readonly Beach[];
 
 export const BEACH_BY_ID: ReadonlyMap<string, Beach> = new Map(BEACHES.map((beach) => [beach.id, beach]));
+
+/** Each id that has left the table, with the beach that took its place. Old links and reports still name it. */
+export const RETIRED_BEACH_IDS: ReadonlyMap<string, string> = new Map([['cala-nau', 'cala-millor']]);
+
+export function currentBeachId(id: string): string {
+  return RETIRED_BEACH_IDS.get(id) ?? id;
+}

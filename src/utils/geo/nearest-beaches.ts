@@ -1,7 +1,7 @@
 import { BEACHES } from '../../config/beaches.ts';
 import type { Beach, Point } from '../../config/model.ts';
 import { NEARBY_COUNT } from '../../config/rules.ts';
-import { haversineKm } from './distance.ts';
+import { kmToBeach } from '../shore.ts';
 
 export interface BeachAtDistance {
   beach: Beach;
@@ -10,7 +10,7 @@ export interface BeachAtDistance {
 
 export function nearestBeaches(from: Point, beaches: readonly Beach[] = BEACHES): BeachAtDistance[] {
   return beaches
-    .map((beach) => ({ beach, km: haversineKm(from, beach) }))
+    .map((beach) => ({ beach, km: kmToBeach(beach, from) }))
     .sort((first, second) => first.km - second.km)
     .slice(0, NEARBY_COUNT);
 }
