@@ -1,13 +1,12 @@
 import { memo, type ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
-import { shallow } from 'zustand/shallow';
 
-import { layout } from '../base/layout';
+import { columns, DayMarks } from './day-columns';
 import { Text } from '../base/text';
 import { Touchable } from '../base/touchable';
+import { usePalette } from '../base/use-palette';
 import { useWords } from '../base/use-words';
-import { LevelBadge, LevelLabel } from '../level/level-mark';
-import type { Beach, Reading } from '@/config/model';
+import type { Beach, Reading, SeenNearby } from '@/config/model';
 import { SPACE } from '@/config/theme';
 import { topReasonText } from '@/utils/reading/sentences';
 import { beachName, beachPlace, formatDecimal, formatWeekday } from '@/utils/text/format';
@@ -15,67 +14,74 @@ import { beachName, beachPlace, formatDecimal, formatWeekday } from '@/utils/tex
 interface Props {
   beach: Beach;
   outlook: readonly Reading[];
+  seen?: SeenNearby;
+  /** The day of `outlook` whose level is put into words. */
+  day?: number;
   km?: number;
+  /** How much is said beside the levels. Each includes the one before. */
+  detail?: 'name' | 'place' | 'reason';
   withReason?: boolean;
   onOpen: (beachId: string) => void;
   style?: StyleProp<ViewStyle>;
 }
 
-/** Every tick makes new readings, but a row without a reason shows only their dates and levels. */
-function looksTheSame({ outlook: before, ...propsBefore }: Props, { outlook, ...props }: Props): boolean {
-  if (!shallow(propsBefore, props)) return false;
-  return props.withReason
-    ? before === outlook
-    : outlook.every(({ date, level }, day) => date === before[day]!.date && level === before[day]!.level);
-}
-
-export const BeachRow = memo(Row, looksTheSame);
-
-function Row({ beach, outlook, km, withReason, onOpen, style }: Props): ReactNode {
+export const BeachRow = memo(function BeachRow({
+  beach,
+  outlook,
+  day = 0,
+  km,
+  withReason,
+  detail = withReason ? 'reason' : 'place',
+  onOpen,
+  style,
+}: Props): ReactNode {
   const words = useWords();
   const { t } = words;
-  const today = outlook[0]!;
-  const later = outlook.slice(1);
+  const chosen = outlook[day]!;
+  const { fill, onFill } = usePalette().level[chosen.level];
 
   const name = beachName(beach, words);
   const distance = km !== undefined && t('location.km', { km: formatDecimal(km, words) });
-  const place = [distance, beachPlace(beach, words)].filter(Boolean).join(' · ');
-  const reason = withReason && topReasonText(today, 'today', words);
-  const spoken = [
-    name,
-    place,
-    `${t('reading.todayShort')}: ${t(`level.${today.level}`)}`,
-    reason,
-    ...later.map(({ date, level }) => `${formatWeekday(date, words, 'EEEE')}: ${t(`level.${level}`)}`),
-  ];
+  const place = detail !== 'name' && [distance, beachPlace(beach, words)].filter(Boolean).join(' · ');
+  const reason = detail === 'reason' && topReasonText(chosen, day === 0 ? 'today' : 'later', words);
+  const levels = outlook.map(({ level }) => t(`level.${level}`));
+  const spokenDays = outlook.map(({ date }, index) => {
+    const when = index === 0 ? t('reading.todayShort') : formatWeekday(date, words, 'EEEE');
+    return `${when}: ${levels[index]}`;
+  });
+  const spoken = [name, place, spokenDays[day], reason, ...spokenDays.filter((_, index) => index !== day)];
 
   return (
     <Touchable
       testID="beach-row"
       aria-label={spoken.filter(Boolean).join(', ')}
       onPress={() => onOpen(beach.id)}
-      style={[layout.tight, style]}
+      style={[styles.row, style]}
     >
-      <View style={[layout.wrap, layout.apart]}>
-        <View style={styles.names}>
-          <Text bold>{name}</Text>
-          <Text variant="small" muted>
+      <View style={columns.line}>
+        <Text bold style={columns.name}>
+          {name}
+        </Text>
+        <DayMarks outlook={outlook} day={day} />
+      </View>
+      <View style={styles.facts}>
+        <Text variant="small" bold color={onFill} style={[styles.level, { backgroundColor: fill }]}>
+          {/* A later day's level names its day, so that it is never taken for today's. */}
+          {day === 0 ? levels[day] : `${formatWeekday(chosen.date, words)}: ${levels[day]}`}
+        </Text>
+        {place && (
+          <Text variant="small" muted style={columns.name}>
             {place}
           </Text>
-        </View>
-        <LevelBadge level={today.level} />
+        )}
       </View>
       {reason && <Text variant="small">{reason}</Text>}
-      <View style={[layout.wrap, styles.strip]}>
-        {later.map(({ date, level }) => (
-          <LevelLabel key={date} level={level} prefix={formatWeekday(date, words)} />
-        ))}
-      </View>
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
-  names: { flexGrow: 1, flexShrink: 1, flexBasis: 150 },
-  strip: { columnGap: SPACE.m },
+  row: { gap: SPACE.xs },
+  facts: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: SPACE.s, rowGap: 2 },
+  level: { borderRadius: SPACE.s, paddingHorizontal: SPACE.s, paddingVertical: 1, overflow: 'hidden' },
 });
