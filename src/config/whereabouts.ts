@@ -1,8 +1,20 @@
+import { SECOND_MS } from './durations.ts';
 import type { IsoTime, Point } from './model.ts';
 
-export interface Fix extends Point {
+export const FIX_TIMEOUT_MS = 20 * SECOND_MS;
+
+export interface Position extends Point {
   errorM: number;
+}
+
+export interface Fix extends Position {
+  /** When the app received it. */
   takenAt: IsoTime;
+}
+
+export interface LocationPermission {
+  granted: boolean;
+  canAskAgain: boolean;
 }
 
 export type Whereabouts = { kind: 'fix'; fix: Fix } | { kind: 'denied'; canAsk: boolean } | { kind: 'noFix' };

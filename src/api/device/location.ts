@@ -1,31 +1,34 @@
 import * as Location from 'expo-location';
 
-import { SECOND_MS } from '@/config/durations';
-import type { Whereabouts } from '@/config/whereabouts';
+import { checkLocationPermission, requestLocationPermission } from './location-permission';
 import { withTimeLimit } from '@/api/time-limit';
+import { FIX_TIMEOUT_MS, type Position, type Whereabouts } from '@/config/whereabouts';
 
-const FIX_TIMEOUT_MS = 20 * SECOND_MS;
-
-// On the web, expo-location accepts a position of any age unless the browser's own option says otherwise.
-const FRESH_FIX = { accuracy: Location.Accuracy.High, maximumAge: 0 };
+const FRESH_FIX = {
+  accuracy: Location.Accuracy.High,
+  // Android's offer to turn location on sends the app to the background, and coming back would ask again.
+  mayShowUserSettingsDialog: false,
+  // On the web, expo-location accepts a position of any age unless the browser's own option says otherwise.
+  maximumAge: 0,
+};
 
 export async function askForLocation(): Promise<void> {
-  await Location.requestForegroundPermissionsAsync().catch(() => undefined);
+  await requestLocationPermission().catch(() => undefined);
 }
 
-/** Never shows a permission prompt. */
-export async function findWhereabouts(): Promise<Whereabouts> {
-  try {
-    const { granted, canAskAgain } = await Location.getForegroundPermissionsAsync();
-    if (!granted) return { kind: 'denied', canAsk: canAskAgain };
-    const position = await withTimeLimit(FIX_TIMEOUT_MS, Location.getCurrentPositionAsync(FRESH_FIX));
-    if (!position) return { kind: 'noFix' };
-    const { latitude: lat, longitude: lon, accuracy } = position.coords;
-    return {
-      kind: 'fix',
-      fix: { lat, lon, errorM: accuracy ?? Infinity, takenAt: new Date(position.timestamp).toISOString() },
-    };
-  } catch {
-    return { kind: 'noFix' };
-  }
+/** A newly measured position, or null. A browser would prompt, so check the permission first there. */
+export async function measurePosition(limitMs: number): Promise<Position | null> {
+  const found = await withTimeLimit(limitMs, Location.getCurrentPositionAsync(FRESH_FIX)).catch(() => null);
+  if (!found) return null;
+  const { latitude: lat, longitude: lon, accuracy } = found.coords;
+  return { lat, lon, errorM: accuracy ?? Infinity };
+}
+
+/** Never shows a prompt. A fix is dated on receipt, since a device's own stamp can be minutes or decades out. */
+export async function findWhereabouts(now: () => Date = () => new Date()): Promise<Whereabouts> {
+  const permission = await checkLocationPermission().catch(() => null);
+  if (!permission) return { kind: 'noFix' };
+  if (!permission.granted) return { kind: 'denied', canAsk: permission.canAskAgain };
+  const position = await measurePosition(FIX_TIMEOUT_MS);
+  return position ? { kind: 'fix', fix: { ...position, takenAt: now().toISOString() } } : { kind: 'noFix' };
 }
