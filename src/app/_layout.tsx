@@ -1,35 +1,29 @@
-import { DarkTheme, DefaultTheme, type ErrorBoundaryProps, Stack, ThemeProvider } from 'expo-router';
+import { type ErrorBoundaryProps, Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { useColorScheme } from 'react-native';
+import { useTranslation } from 'react-i18next';
 
+import type { Language } from '@/config/model';
 import { useAppServices } from '@/hooks/use-app-services';
 import { LanguageProvider } from '@/providers/language';
 import { CrashPage } from '@/providers/ui/base/crash-page';
+import { LookProvider } from '@/providers/ui/base/look-provider';
 import { useFontsReady } from '@/providers/ui/base/use-fonts-ready';
-import { usePalette } from '@/providers/ui/base/use-palette';
+
+function Look({ children }: { children: ReactNode }): ReactNode {
+  return <LookProvider language={useTranslation().i18n.language as Language}>{children}</LookProvider>;
+}
 
 export default function RootLayout(): ReactNode {
   const fontsReady = useFontsReady();
   useAppServices(fontsReady);
-  const { ground, surface, line, accent, ink } = usePalette();
-  const base = useColorScheme() === 'dark' ? DarkTheme : DefaultTheme;
-  const colors = {
-    ...base.colors,
-    background: ground,
-    card: surface,
-    border: line,
-    primary: accent,
-    text: ink,
-  };
-
   if (!fontsReady) return null;
   return (
     <LanguageProvider>
-      <ThemeProvider value={{ ...base, colors }}>
+      <Look>
         <StatusBar style="auto" />
         <Stack screenOptions={{ headerShown: false }} />
-      </ThemeProvider>
+      </Look>
     </LanguageProvider>
   );
 }
@@ -37,7 +31,9 @@ export default function RootLayout(): ReactNode {
 export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactNode {
   return (
     <LanguageProvider>
-      <CrashPage onRetry={retry} />
+      <Look>
+        <CrashPage onRetry={retry} />
+      </Look>
     </LanguageProvider>
   );
 }

@@ -13,7 +13,7 @@ export default function FirstAidScreen(): ReactNode {
   const { t } = useWords();
   const call = useEmergencyCall();
   return (
-    <Page title={t('firstAid.title')} onBack={goBack}>
+    <Page title={t('firstAid.title')} onBack={goBack} firstAid={false}>
       <Button primary icon="phone" label={t('firstAid.call', { number })} onPress={call.open} />
       {call.failed && <Notice icon="phone-off" title={t('firstAid.callFailed', { number })} />}
       <FirstAid />

@@ -77,6 +77,7 @@ export const FLAG_COLORS = {
 export const SPACE = { xs: 4, s: 8, m: 12, l: 16, xl: 24 } as const;
 export const RADIUS = { control: 12, block: 20, round: 999 } as const;
 export const TOUCH_TARGET = 44;
+export const DOUBLE_TAP = { withinMs: 700, withinPx: 24 } as const;
 export const PAGE_MAX_WIDTH = 640;
 
 export const FONTS = { regular: 'Atkinson-Regular', bold: 'Atkinson-Bold' } as const;
@@ -85,8 +86,13 @@ export const FONTS = { regular: 'Atkinson-Regular', bold: 'Atkinson-Bold' } as c
 export const TYPE = {
   display: { size: 40, bold: true, maxScale: 1.1 },
   title: { size: 26, bold: true, maxScale: 1.35 },
+  barTitle: { size: 22, bold: true, maxScale: 1.35 },
   heading: { size: 19, bold: true, maxScale: 2 },
   body: { size: 17, bold: false, maxScale: 2.5 },
+  button: { size: 17, bold: true, maxScale: 1.5 },
   small: { size: 14, bold: false, maxScale: 2.5 },
+  caption: { size: 12, bold: false, maxScale: 1.8 },
   tab: { size: 12, bold: true, maxScale: 1 },
 } as const;
+
+export type Variant = keyof typeof TYPE;

@@ -5,6 +5,7 @@ export const firstAid = inFourLanguages({
     firstAid: {
       title: 'First aid',
       link: 'Stung? First aid',
+      short: 'First aid',
       call: 'Call {{number}}',
       callFailed: 'This device cannot place the call. Dial {{number}} from any phone.',
       stepsTitle: 'What to do',
@@ -60,6 +61,7 @@ export const firstAid = inFourLanguages({
     firstAid: {
       title: 'Erste Hilfe',
       link: 'Gestochen? Erste Hilfe',
+      short: 'Erste Hilfe',
       call: '{{number}} anrufen',
       callFailed: 'Dieses Gerät kann nicht anrufen. Wähle die {{number}} auf einem anderen Telefon.',
       stepsTitle: 'Das ist zu tun',
@@ -116,6 +118,7 @@ export const firstAid = inFourLanguages({
     firstAid: {
       title: 'Primeros auxilios',
       link: '¿Picadura? Primeros auxilios',
+      short: 'Auxilios',
       call: 'Llamar al {{number}}',
       callFailed: 'Este dispositivo no puede llamar. Marca el {{number}} desde cualquier teléfono.',
       stepsTitle: 'Qué hacer',
@@ -172,6 +175,7 @@ export const firstAid = inFourLanguages({
     firstAid: {
       title: 'Primers auxilis',
       link: 'Picada? Primers auxilis',
+      short: 'Auxilis',
       call: 'Truca al {{number}}',
       callFailed: 'Aquest dispositiu no pot trucar. Marca el {{number}} des de qualsevol telèfon.',
       stepsTitle: 'Què cal fer',

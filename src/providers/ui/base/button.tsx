@@ -24,7 +24,7 @@ export function Button({ label, icon, primary, style, ...rest }: Props): ReactNo
   return (
     <Touchable aria-label={label} style={[layout.row, styles.button, colors, style]} {...rest}>
       {icon && <Icon name={icon} color={color} />}
-      <Text bold color={color} style={[layout.shrink, styles.label]}>
+      <Text variant="button" color={color} style={[layout.shrink, styles.label]}>
         {label}
       </Text>
     </Touchable>

@@ -9,7 +9,7 @@ import { FirstAid } from '../guide/first-aid';
 export function CrashPage({ onRetry }: { onRetry: () => void }): ReactNode {
   const { t } = useWords();
   return (
-    <Page title={t('app.crashed')}>
+    <Page title={t('app.crashed')} firstAid={false}>
       <Button primary label={t('data.retry')} onPress={onRetry} />
       <FirstAid />
     </Page>

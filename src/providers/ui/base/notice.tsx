@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, type IconName } from './icon';
 import { layout } from './layout';
 import { Text } from './text';
+import { useAnnouncement } from './use-announcement';
 import { usePalette } from './use-palette';
 import { RADIUS, SPACE } from '@/config/theme';
 
@@ -16,7 +17,9 @@ interface Props {
   children?: ReactNode;
 }
 
+/** Screen readers say its title and text when they appear or change. */
 export function Notice({ icon = 'info', title, text, testID, children }: Props): ReactNode {
+  useAnnouncement([title, text].filter(Boolean).join('\n'));
   return (
     <View
       testID={testID}

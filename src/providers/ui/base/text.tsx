@@ -1,30 +1,46 @@
 import type { ReactNode } from 'react';
 import { Text as NativeText, Platform, StyleSheet, type TextProps, type TextStyle } from 'react-native';
 
+import { withTextScale } from './text-scale';
 import { usePalette } from './use-palette';
-import { FONTS, TYPE } from '@/config/theme';
+import { FONTS, PALETTES, TYPE, type Variant } from '@/config/theme';
 
-type Variant = keyof typeof TYPE;
-
-function sizeStyle({ size, maxScale }: (typeof TYPE)[Variant]): TextStyle {
+function faceStyle(variant: Variant, face: string): TextStyle {
+  const { size } = TYPE[variant];
   const leading = size > 20 ? 1.15 : 1.35;
-  if (Platform.OS !== 'web') return { fontSize: size, lineHeight: Math.round(size * leading) };
-  // In rem, so that the browser's text size setting works as the phone's does.
-  const fontSize = `min(${size / 16}rem, ${size * maxScale}px)`;
-  return { fontSize, lineHeight: `${leading}em`, overflowWrap: 'anywhere' } as unknown as TextStyle;
+  if (Platform.OS !== 'web')
+    return { fontFamily: face, fontSize: size, lineHeight: Math.round(size * leading) };
+  return {
+    fontFamily: `${face}, system-ui, sans-serif`,
+    fontSize: withTextScale(size, variant),
+    lineHeight: `${leading}em`,
+    overflowWrap: 'anywhere',
+  } as unknown as TextStyle;
 }
 
-const faceStyle = (name: string): TextStyle => ({
-  fontFamily: Platform.OS === 'web' ? `${name}, system-ui, sans-serif` : name,
-});
+function stylesBy<Key extends string>(keys: Key[], styleOf: (key: Key) => TextStyle): Record<Key, TextStyle> {
+  const styles = Object.fromEntries(keys.map((key) => [key, styleOf(key)]));
+  return StyleSheet.create(styles) as Record<Key, TextStyle>;
+}
 
-const sizes = StyleSheet.create(
-  Object.fromEntries(Object.entries(TYPE).map(([name, type]) => [name, sizeStyle(type)])),
+// Registered styles are resolved once, where an inline one is resolved again by every text that is drawn.
+const VARIANTS = Object.keys(TYPE) as Variant[];
+const REGULAR = stylesBy(VARIANTS, (variant) => faceStyle(variant, FONTS.regular));
+const BOLD = stylesBy(VARIANTS, (variant) => faceStyle(variant, FONTS.bold));
+const INKS = stylesBy(
+  Object.values(PALETTES).flatMap(({ ink, muted, accent, onAccent, level }) => [
+    ...[ink, muted, accent, onAccent],
+    ...Object.values(level).map(({ onFill }) => onFill),
+  ]),
+  (color) => ({ color }),
 );
-const faces = StyleSheet.create({ regular: faceStyle(FONTS.regular), bold: faceStyle(FONTS.bold) });
 
-export function typeStyle(variant: Variant, bold: boolean = TYPE[variant].bold): (TextStyle | undefined)[] {
-  return [sizes[variant], bold ? faces.bold : faces.regular];
+export function typeStyle(variant: Variant, bold: boolean = TYPE[variant].bold): TextStyle {
+  return (bold ? BOLD : REGULAR)[variant];
+}
+
+export function inkStyle(color: string): TextStyle {
+  return INKS[color] ?? { color };
 }
 
 interface Props extends TextProps {
@@ -39,13 +55,14 @@ export function Text({ variant = 'body', bold, muted, color, style, ...rest }: P
   return (
     <NativeText
       maxFontSizeMultiplier={TYPE[variant].maxScale}
-      style={[typeStyle(variant, bold), { color: color ?? (muted ? palette.muted : palette.ink) }, style]}
+      style={[typeStyle(variant, bold), inkStyle(color ?? (muted ? palette.muted : palette.ink)), style]}
       {...rest}
     />
   );
 }
 
+const HEADING_VARIANTS = { 1: 'title', 2: 'heading', 3: 'body' } as const;
+
 export function Heading({ level = 2, ...rest }: Props & { level?: 1 | 2 | 3 }): ReactNode {
-  const variant = ({ 1: 'title', 2: 'heading', 3: 'body' } as const)[level];
-  return <Text role="heading" aria-level={level} variant={variant} bold {...rest} />;
+  return <Text role="heading" aria-level={level} variant={HEADING_VARIANTS[level]} bold {...rest} />;
 }

@@ -1,16 +1,21 @@
 import type { ReactNode } from 'react';
 import { Pressable, type PressableProps, type StyleProp, StyleSheet, type ViewStyle } from 'react-native';
 
+import { usePressGuard } from './use-press-guard';
 import { TOUCH_TARGET } from '@/config/theme';
 
-/** Thumb-sized, and shows that it is pressed. */
+/** Thumb-sized, shows that it is pressed, and ignores a double tap that was meant for something else. */
 export function Touchable({
   style,
+  onPress,
   ...rest
 }: Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> }): ReactNode {
+  const { ref, accepts } = usePressGuard();
   return (
     <Pressable
+      ref={ref}
       role="button"
+      onPress={(event) => accepts(event) && onPress?.(event)}
       style={({ pressed }) => [
         styles.target,
         style,

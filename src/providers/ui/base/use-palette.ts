@@ -1,7 +1,9 @@
-import { useColorScheme } from 'react-native';
+import { createContext, useContext } from 'react';
 
 import { type Palette, PALETTES } from '@/config/theme';
 
+export const PaletteContext = createContext(PALETTES.light);
+
 export function usePalette(): Palette {
-  return PALETTES[useColorScheme() === 'dark' ? 'dark' : 'light'];
+  return useContext(PaletteContext);
 }

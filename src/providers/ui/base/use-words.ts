@@ -1,9 +1,10 @@
-import { useTranslation } from 'react-i18next';
+import { createContext, useContext } from 'react';
 
-import type { Language } from '@/config/model';
 import type { Words } from '@/utils/text/words';
 
+export const WordsContext = createContext<Words | null>(null);
+
+/** The same object until the language changes. */
 export function useWords(): Words {
-  const { t, i18n } = useTranslation();
-  return { t, language: i18n.language as Language };
+  return useContext(WordsContext)!;
 }

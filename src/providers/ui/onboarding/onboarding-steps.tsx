@@ -6,7 +6,6 @@ import { layout } from '../base/layout';
 import { Message } from '../base/message';
 import { Page } from '../base/screen';
 import { useWords } from '../base/use-words';
-import { FirstAidButton } from '../guide/first-aid-button';
 import { LevelBadge } from '../level/level-mark';
 import { LanguagePicker, type LanguagePickerProps } from '../settings/language-picker';
 import { BEACHES } from '@/config/beaches';
@@ -28,7 +27,21 @@ export function OnboardingSteps({ language, onFinish }: Props): ReactNode {
   const [step, setStep] = useState(0);
   const card = CARDS[step];
   return (
-    <Page title={t('app.name')} subtitle={t('onboarding.step', { step: step + 1, steps: CARDS.length + 1 })}>
+    <Page
+      title={t('app.name')}
+      subtitle={t('onboarding.step', { step: step + 1, steps: CARDS.length + 1 })}
+      topic={step}
+      footer={
+        card ? (
+          <Button primary label={t('onboarding.next')} onPress={() => setStep(step + 1)} />
+        ) : (
+          <View style={layout.wrap}>
+            <Button label={t('location.notNow')} onPress={() => onFinish(false)} style={layout.grow} />
+            <Button primary label={t('location.allow')} onPress={() => onFinish(true)} style={layout.grow} />
+          </View>
+        )
+      }
+    >
       <View style={styles.card}>
         {card ? (
           <Message
@@ -48,17 +61,6 @@ export function OnboardingSteps({ language, onFinish }: Props): ReactNode {
         ) : (
           <Message icon="navigation" title={t('location.title')} text={t('location.why')} />
         )}
-      </View>
-      <View style={layout.stack}>
-        {card ? (
-          <Button primary label={t('onboarding.next')} onPress={() => setStep(step + 1)} />
-        ) : (
-          <>
-            <Button primary label={t('location.allow')} onPress={() => onFinish(true)} />
-            <Button label={t('location.notNow')} onPress={() => onFinish(false)} />
-          </>
-        )}
-        <FirstAidButton />
       </View>
     </Page>
   );
