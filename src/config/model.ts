@@ -22,6 +22,7 @@ export const REPORT_TYPES = [
   'NO_JELLYFISH',
 ] as const;
 export type ReportType = (typeof REPORT_TYPES)[number];
+export type ReportKind = 'redFlag' | 'jellyfish' | 'allClear' | 'otherFlag';
 export type JellyfishWarningType = 'FLAG_JELLYFISH' | 'JELLYFISH_SEEN';
 export type WarningType = 'FLAG_RED' | JellyfishWarningType;
 

@@ -1,5 +1,5 @@
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from './durations.ts';
-import type { ReportType } from './model.ts';
+import type { ReportKind, ReportType } from './model.ts';
 
 /** Every weight and threshold of the score. The "How this is worked out" page reads this table too. */
 export const SCORE_RULES = {
@@ -24,6 +24,16 @@ export const FORECAST_RULES = {
 
 export const REPORT_RULES = {
   warningTypes: ['FLAG_RED', 'FLAG_JELLYFISH', 'JELLYFISH_SEEN'] as readonly ReportType[],
+  kindOf: {
+    FLAG_RED: 'redFlag',
+    FLAG_JELLYFISH: 'jellyfish',
+    JELLYFISH_SEEN: 'jellyfish',
+    NO_JELLYFISH: 'allClear',
+    FLAG_GREEN: 'otherFlag',
+    FLAG_YELLOW: 'otherFlag',
+  } satisfies Record<ReportType, ReportKind>,
+  /** The feed holds this many per beach of each kind that can decide a level. */
+  fedPerKind: 2,
   countsForMs: 3 * HOUR_MS,
   allClearsToLower: 2,
   keptForMs: 48 * HOUR_MS,

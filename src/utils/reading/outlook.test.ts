@@ -148,7 +148,8 @@ describe('missing and old forecasts', () => {
   test.each([
     ['2026-08-09T08:00:00.000Z', 'LOW', 24],
     ['2026-08-09T07:59:59.999Z', 'NONE', 24],
-    ['2026-08-10T11:00:00.000Z', 'LOW', 0],
+    [minutesBefore(NOW, -2), 'LOW', 0],
+    [minutesBefore(NOW, -2.01), 'NONE', 0],
   ])('a row fetched at %s reads %s', (fetchedAt, level, hours) => {
     expect(read({ days: rows(OFFSHORE, TODAY, fetchedAt) })[0]).toMatchObject({
       level,
@@ -223,8 +224,20 @@ describe('reports', () => {
     expect(read({ reports: [told('JELLYFISH_SEEN', 60, now)] }, now)[0].level).toBe('ELEVATED');
   });
 
-  test('the reason tells of the newest warning, and one from the future has no age', () => {
-    const [today] = read({ reports: [told('FLAG_RED', 50), told('JELLYFISH_SEEN', -20)] });
-    expect(today.reasons[0].params).toMatchObject({ type: 'JELLYFISH_SEEN', minutesAgo: 0 });
+  test('a red flag and jellyfish are both told, and a warning from the future has no age', () => {
+    const reports = [told('FLAG_RED', 50), told('FLAG_JELLYFISH', 30), told('JELLYFISH_SEEN', -20)];
+    expect(read({ reports })[0].reasons[0].params).toMatchObject({
+      type: 'FLAG_RED',
+      minutesAgo: 50,
+      jellyfish: { type: 'JELLYFISH_SEEN', minutesAgo: 0 },
+    });
+  });
+
+  test.each([
+    [-2, 'LOW'],
+    [-3, 'WATCH'],
+  ])('with an all-clear of %d minutes, Watch reads %s', (minutes, level) => {
+    const reports = [told('NO_JELLYFISH', 5), told('NO_JELLYFISH', minutes)];
+    expect(read({ days: rows(weather(14, 90, 0.6, 100)), reports })[0].level).toBe(level);
   });
 });

@@ -1,7 +1,7 @@
 import { HOUR_MS } from '../../config/durations.ts';
 import type { Beach, ForecastDay, IsoDate, Reading, Reason, Report, Sighting } from '../../config/model.ts';
 import { FORECAST_RULES } from '../../config/rules.ts';
-import { ageMs } from '../time/age.ts';
+import { ageMs, isFresh } from '../time/age.ts';
 import { addDays, monthOf } from '../time/calendar.ts';
 import { islandDate } from '../time/island-time.ts';
 import { activeReportsByBeach, withReports } from './overrides.ts';
@@ -17,6 +17,7 @@ export interface ReadingInputs {
 interface AgedRow {
   row: ForecastDay;
   ageMs: number;
+  usable: boolean;
 }
 
 /** What all beaches share on one date. */
@@ -37,7 +38,8 @@ function outlookDays(rows: readonly ForecastDay[], today: IsoDate, now: Date): O
     if (!rowsByCell || !isComplete(row)) continue;
     const rival = rowsByCell.get(row.cellId);
     if (!rival || Date.parse(row.fetchedAt) > Date.parse(rival.row.fetchedAt)) {
-      rowsByCell.set(row.cellId, { row, ageMs: ageMs(row.fetchedAt, now) });
+      const usable = isFresh(row.fetchedAt, FORECAST_RULES.maxAgeMs, now);
+      rowsByCell.set(row.cellId, { row, ageMs: ageMs(row.fetchedAt, now), usable });
     }
   }
   return [...byDate.values()];
@@ -62,7 +64,7 @@ function forecastReading(
   const aged = day.rowsByCell.get(beach.cellId);
   const reasons: Reason[] = [];
   let score: number | null = null;
-  if (aged && aged.ageMs <= FORECAST_RULES.maxAgeMs) {
+  if (aged?.usable) {
     const wind = windReason(aged.row, beach.facingDeg);
     const swell = swellReason(aged.row, beach.facingDeg);
     if (wind) reasons.push(wind);

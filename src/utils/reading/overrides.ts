@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '../../config/durations.ts';
 import type {
-  IsoTime,
+  JellyfishWarningType,
   Level,
   Reading,
   ReasonParams,
@@ -9,12 +9,23 @@ import type {
   WarningType,
 } from '../../config/model.ts';
 import { REPORT_RULES } from '../../config/rules.ts';
-import { ageMs } from '../time/age.ts';
+import { ageMs, isFresh } from '../time/age.ts';
 
 const ONE_STEP_LOWER: Partial<Record<Level, Level>> = { ELEVATED: 'WATCH', WATCH: 'LOW' };
 
 export function isWarning(type: ReportType): type is WarningType {
-  return REPORT_RULES.warningTypes.includes(type);
+  const kind = REPORT_RULES.kindOf[type];
+  return kind === 'redFlag' || kind === 'jellyfish';
+}
+
+export function tellsOfJellyfish(report: Report): report is Report & { type: JellyfishWarningType } {
+  return REPORT_RULES.kindOf[report.type] === 'jellyfish';
+}
+
+/** Recent enough to count. Of the reports whose age is unknown, only warnings are. */
+export function isActive({ type, createdAt }: Report, now: Date): boolean {
+  const { countsForMs } = REPORT_RULES;
+  return isWarning(type) ? ageMs(createdAt, now) <= countsForMs : isFresh(createdAt, countsForMs, now);
 }
 
 /** Each id once, newest first. */
@@ -25,9 +36,9 @@ export function distinctNewestFirst<R extends Report>(reports: readonly R[]): R[
   );
 }
 
-/** The reports that are recent enough to count, by beach id, newest first. */
+/** The active reports, by beach id, newest first. */
 export function activeReportsByBeach(reports: readonly Report[], now: Date): Map<string, Report[]> {
-  const active = reports.filter((report) => ageMs(report.createdAt, now) <= REPORT_RULES.countsForMs);
+  const active = reports.filter((report) => isActive(report, now));
   const byBeach = new Map<string, Report[]>();
   for (const report of distinctNewestFirst(active)) {
     const atBeach = byBeach.get(report.beachId);
@@ -39,25 +50,27 @@ export function activeReportsByBeach(reports: readonly Report[], now: Date): Map
 
 /** Today's reading as its beach's active reports change it. The score stays the forecast's. */
 export function withReports(reading: Reading, active: readonly Report[], now: Date): Reading {
-  function overridden(
-    level: Level,
-    since: IsoTime,
-    told: Omit<ReasonParams['REPORT'], 'minutesAgo'>,
-  ): Reading {
-    const params = { ...told, minutesAgo: Math.floor(ageMs(since, now) / MINUTE_MS) };
+  const minutesAgo = ({ createdAt }: Report): number => Math.floor(ageMs(createdAt, now) / MINUTE_MS);
+  function overridden(level: Level, params: ReasonParams['REPORT']): Reading {
     return { ...reading, level, reasons: [{ kind: 'REPORT', points: 0, params }, ...reading.reasons] };
   }
 
-  for (const { type, createdAt } of active) {
-    if (!isWarning(type)) continue;
-    return overridden('ELEVATED', createdAt, {
-      type,
-      effect: reading.level === 'ELEVATED' ? 'KEPT' : 'RAISED',
-    });
+  const redFlag = active.find((report) => report.type === 'FLAG_RED');
+  const seen = active.find(tellsOfJellyfish);
+  const jellyfish = seen && { type: seen.type, minutesAgo: minutesAgo(seen) };
+  const effect = reading.level === 'ELEVATED' ? 'KEPT' : 'RAISED';
+  if (redFlag) {
+    const flag = { type: 'FLAG_RED', minutesAgo: minutesAgo(redFlag), effect } as const;
+    return overridden('ELEVATED', jellyfish ? { ...flag, jellyfish } : flag);
   }
+  if (jellyfish) return overridden('ELEVATED', { ...jellyfish, effect });
 
   const allClears = active.filter((report) => report.type === 'NO_JELLYFISH');
   const lower = ONE_STEP_LOWER[reading.level];
   if (!lower || allClears.length < REPORT_RULES.allClearsToLower) return reading;
-  return overridden(lower, allClears[0]!.createdAt, { type: 'NO_JELLYFISH', effect: 'LOWERED' });
+  return overridden(lower, {
+    type: 'NO_JELLYFISH',
+    minutesAgo: minutesAgo(allClears[0]!),
+    effect: 'LOWERED',
+  });
 }
