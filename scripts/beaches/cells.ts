@@ -1,3 +1,4 @@
+import type { Cell } from '../../src/config/model.ts';
 import { angleBetweenDeg } from '../../src/utils/geo/distance.ts';
 import { bearingDeg, distanceM, maxBy, toPoint, toSpot, type Spot } from './plane.ts';
 import { clearanceM, openingDeg, openWaterM, shoreWithin, swimOut, type Shore } from './shore.ts';
@@ -10,15 +11,21 @@ const MAX_OFF_AXIS_DEG = 45;
 /** More than any cove or harbour offers, so that the view is taken from outside it. */
 const MOUTH_CLEARANCE_M = 500;
 const GRID_STEP_M = 500;
-export const CELL_DECIMALS = 2;
+const CELL_DECIMALS = 2;
 
-/** Points on whole hundredths of a degree, which is how cells are stored. */
+/** Phones keep forecasts by cell id. An id made from the position can never come to mean another place. */
+function cellAt(spot: Spot): Cell {
+  const { lat, lon } = toPoint(spot, CELL_DECIMALS);
+  return { id: `c${Math.round(lat * 100) % 1000}${Math.round(lon * 100)}`, lat, lon };
+}
+
+/** Points on whole hundredths of a degree, by the id that a cell there would have. */
 function gridAround({ x, y }: Spot): Map<string, Spot> {
   const grid = new Map<string, Spot>();
   for (let east = -REACH_M; east <= REACH_M; east += GRID_STEP_M) {
     for (let north = -REACH_M; north <= REACH_M; north += GRID_STEP_M) {
-      const point = toPoint({ x: x + east, y: y + north }, CELL_DECIMALS);
-      grid.set(`${point.lat},${point.lon}`, toSpot(point));
+      const cell = cellAt({ x: x + east, y: y + north });
+      grid.set(cell.id, toSpot(cell));
     }
   }
   return grid;
@@ -41,30 +48,34 @@ function pointsInFrontOf(wholeShore: Shore, beach: Spot): Map<string, Spot> {
   return new Map(suitable);
 }
 
-/** Each beach's forecast point. Beaches that share one get the same object. */
-export function chooseCells(shore: Shore, beaches: ReadonlyMap<string, Spot>): Map<string, Spot> {
+/** A forecast point for each beach: the nearest suitable one of `existing`, or else as few new ones as will do. */
+export function chooseCells(
+  shore: Shore,
+  beaches: ReadonlyMap<string, Spot>,
+  existing: readonly Cell[],
+): Map<string, Cell> {
   const options = [...beaches].map(([id, spot]) => ({ id, spot, points: pointsInFrontOf(shore, spot) }));
   const stranded = options.find(({ points }) => points.size === 0);
   if (stranded) throw new Error(`No open water lies in front of ${stranded.id}.`);
 
-  const chosen = new Map<string, Spot>();
-  let waiting = options;
+  const chosen = [...existing];
+  let waiting = options.filter(({ points }) => !chosen.some((cell) => points.has(cell.id)));
   while (waiting.length > 0) {
     // The beach with the fewest options goes first, and takes the point that serves most others, nearest.
     const { points } = maxBy(waiting, (beach) => -beach.points.size);
-    const [key, cell] = maxBy([...points], ([key, spot]) =>
+    const [cellId, best] = maxBy([...points], ([cellId, spot]) =>
       waiting
-        .filter((beach) => beach.points.has(key))
+        .filter((beach) => beach.points.has(cellId))
         .reduce((worth, beach) => worth + 3 * REACH_M - distanceM(beach.spot, spot), 0),
     );
-    chosen.set(key, cell);
-    waiting = waiting.filter((beach) => !beach.points.has(key));
+    chosen.push(cellAt(best));
+    waiting = waiting.filter((beach) => !beach.points.has(cellId));
   }
 
   return new Map(
     options.map(({ id, spot, points }) => {
-      const usable = [...chosen].filter(([key]) => points.has(key));
-      return [id, maxBy(usable, ([, cell]) => -distanceM(spot, cell))[1]];
+      const usable = chosen.filter((cell) => points.has(cell.id));
+      return [id, maxBy(usable, (cell) => -distanceM(spot, toSpot(cell)))];
     }),
   );
 }

@@ -42,7 +42,7 @@ export function segmentsOf(ring: readonly Spot[]): Segment[] {
   return ring.slice(1).map((to, index) => ({ from: ring[index]!, to }));
 }
 
-function nearestOn({ from, to }: Segment, spot: Spot): Spot {
+export function nearestOn({ from, to }: Segment, spot: Spot): Spot {
   const dx = to.x - from.x;
   const dy = to.y - from.y;
   const along = ((spot.x - from.x) * dx + (spot.y - from.y) * dy) / (dx * dx + dy * dy || 1);

@@ -1,7 +1,7 @@
 import beaches from './data/beaches.json' with { type: 'json' };
 import type { Beach } from './model.ts';
 
-/** In name order. Written by `npm run beaches`; © OpenStreetMap contributors and others, see docs/data.md. */
+/** In name order. © OpenStreetMap contributors and others: docs/data.md has the credits, and how to edit it. */
 export const BEACHES = beaches as readonly Beach[];
 
 export const BEACH_BY_ID: ReadonlyMap<string, Beach> = new Map(BEACHES.map((beach) => [beach.id, beach]));

@@ -27,6 +27,15 @@ export const CREDITS = [
     id: 'coastline',
     links: [{ label: 'Obra derivada de BDLJE CC-BY 4.0 ign.es', url: 'https://www.ign.es/' }],
   },
+  {
+    id: 'places',
+    links: [
+      { label: 'GeoNames (geonames.org)', url: 'https://www.geonames.org/' },
+      { label: 'NGIB, Govern de les Illes Balears (IDEIB)', url: 'https://ideib.caib.es/' },
+      CC_BY,
+      { label: 'Wikidata (CC0)', url: 'https://www.wikidata.org/' },
+    ],
+  },
   { id: 'map', links: [{ label: '© Mapbox', url: 'https://www.mapbox.com/about/maps/' }] },
   { id: 'reports', links: [] },
 ] as const;
