@@ -74,6 +74,12 @@ export const FLAG_COLORS = {
   purple: '#7B2FA8',
 } as const;
 
+/** A lifebuoy's orange, for the emergency call and the one sting that always needs a doctor. */
+export const RESCUE = { fill: '#FF7A29', onFill: '#1F0E00' } as const;
+
+/** What dims a screen under a sheet. */
+export const SCRIM = 'rgba(4, 14, 20, 0.55)';
+
 export const SPACE = { xs: 4, s: 8, m: 12, l: 16, xl: 24 } as const;
 export const RADIUS = { control: 12, block: 20, round: 999 } as const;
 export const TOUCH_TARGET = 44;

@@ -20,5 +20,6 @@ export const layout = StyleSheet.create({
     rowGap: SPACE.xs,
   },
   apart: { justifyContent: 'space-between' },
+  sheet: { borderTopLeftRadius: RADIUS.block, borderTopRightRadius: RADIUS.block },
   card: { borderRadius: RADIUS.control, borderWidth: 1, padding: SPACE.m, gap: SPACE.s },
 });
