@@ -3,6 +3,7 @@ import { type ReactNode, useEffect, useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, useColorScheme } from 'react-native';
 
+import { Hyphenation } from './hyphenation';
 import { PaletteContext } from './use-palette';
 import { WordsContext } from './use-words';
 import type { Language } from '@/config/model';
@@ -36,7 +37,9 @@ export function LookProvider({ language, children }: { language: Language; child
   return (
     <WordsContext value={words}>
       <PaletteContext value={PALETTES[scheme]}>
-        <ThemeProvider value={ROUTER_THEMES[scheme]}>{children}</ThemeProvider>
+        <ThemeProvider value={ROUTER_THEMES[scheme]}>
+          <Hyphenation>{children}</Hyphenation>
+        </ThemeProvider>
       </PaletteContext>
     </WordsContext>
   );

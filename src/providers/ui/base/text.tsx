@@ -1,9 +1,12 @@
-import type { ReactNode } from 'react';
+import { Children, type ReactNode, useContext } from 'react';
 import { Text as NativeText, Platform, StyleSheet, type TextProps, type TextStyle } from 'react-native';
 
+import { HyphenationContext } from './hyphenation';
+import { keepUnits } from './keep-units';
 import { withTextScale } from './text-scale';
 import { usePalette } from './use-palette';
 import { FONTS, PALETTES, TYPE, type Variant } from '@/config/theme';
+import { hyphenate } from '@/utils/text/line-breaks';
 
 function faceStyle(variant: Variant, face: string): TextStyle {
   const { size } = TYPE[variant];
@@ -50,14 +53,21 @@ interface Props extends TextProps {
   color?: string;
 }
 
-export function Text({ variant = 'body', bold, muted, color, style, ...rest }: Props): ReactNode {
+export function Text({ variant = 'body', bold, muted, color, style, children, ...rest }: Props): ReactNode {
   const palette = usePalette();
+  const hyphens = useContext(HyphenationContext);
+  const typeset = (child: ReactNode): ReactNode =>
+    typeof child === 'string' ? keepUnits(hyphens ? hyphenate(child) : child) : child;
   return (
     <NativeText
       maxFontSizeMultiplier={TYPE[variant].maxScale}
       style={[typeStyle(variant, bold), inkStyle(color ?? (muted ? palette.muted : palette.ink)), style]}
+      // Android otherwise ignores soft hyphens.
+      android_hyphenationFrequency={hyphens ? 'normal' : undefined}
       {...rest}
-    />
+    >
+      {Array.isArray(children) ? Children.map(children, typeset) : typeset(children)}
+    </NativeText>
   );
 }
 
