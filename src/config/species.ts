@@ -8,7 +8,7 @@ export type SpeciesId =
   | 'carybdea-marsupialis'
   | 'physalia-physalis';
 
-/** Names and habitats are in the locales, under the id. */
+/** Names, looks, sizes and habitats are in the locales, under the id. */
 export interface Species {
   id: SpeciesId;
   scientificName: string;
@@ -16,9 +16,10 @@ export interface Species {
   /** Consecutive months, 1 for January. */
   seasonMonths: readonly number[];
   occurrence: 'seasonal' | 'allYear' | 'rare';
+  lookalike?: 'velella' | 'aurelia';
 }
 
-// Severities and months are model-labelled from the sources in docs/first-aid.md.
+// Severities, months and look-alikes are model-labelled from the sources in docs/first-aid.md.
 export const SPECIES: readonly Species[] = [
   {
     id: 'pelagia-noctiluca',
@@ -33,6 +34,7 @@ export const SPECIES: readonly Species[] = [
     severity: 2,
     seasonMonths: [6, 7, 8, 9, 10],
     occurrence: 'seasonal',
+    lookalike: 'aurelia',
   },
   {
     id: 'cotylorhiza-tuberculata',
@@ -54,5 +56,6 @@ export const SPECIES: readonly Species[] = [
     severity: 4,
     seasonMonths: [3, 4, 5, 6],
     occurrence: 'rare',
+    lookalike: 'velella',
   },
 ];

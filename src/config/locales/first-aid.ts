@@ -8,6 +8,9 @@ export const firstAid = inFourLanguages({
       short: 'First aid',
       call: 'Call {{number}}',
       callFailed: 'This device cannot place the call. Dial {{number}} from any phone.',
+      child: 'A small child or a frail person? Get medical care promptly.',
+      noSignal:
+        'No signal? Try {{number}} anyway: it can use any operator’s network. With no network at all it will not connect. Say which beach you are on.',
       stepsTitle: 'What to do',
       steps: {
         '1': {
@@ -49,7 +52,6 @@ export const firstAid = inFourLanguages({
           pain: 'Severe pain that lasts',
           unwell: 'Nausea, dizziness, cramps or headache',
           physalia: 'Any sting from a Portuguese man-of-war',
-          person: 'A small child or a frail person',
         },
       },
       stillSting: 'Dead jellyfish and loose tentacles still sting.',
@@ -64,6 +66,9 @@ export const firstAid = inFourLanguages({
       short: 'Erste Hilfe',
       call: '{{number}} anrufen',
       callFailed: 'Dieses Gerät kann nicht anrufen. Wähle die {{number}} auf einem anderen Telefon.',
+      child: 'Kleines Kind oder geschwächte Person? Hol rasch ärztliche Hilfe.',
+      noSignal:
+        'Kein Empfang? Versuch die {{number}} trotzdem: Sie kann das Netz jedes Anbieters nutzen. Ganz ohne Netz geht es nicht. Sag, an welchem Strand du bist.',
       stepsTitle: 'Das ist zu tun',
       steps: {
         '1': {
@@ -106,7 +111,6 @@ export const firstAid = inFourLanguages({
           pain: 'Anhaltend starken Schmerzen',
           unwell: 'Übelkeit, Schwindel, Muskelkrämpfen oder Kopfschmerzen',
           physalia: 'Jedem Stich einer Portugiesischen Galeere',
-          person: 'Kleinen Kindern und geschwächten Menschen',
         },
       },
       stillSting: 'Auch tote Quallen und lose Tentakel nesseln noch.',
@@ -121,6 +125,9 @@ export const firstAid = inFourLanguages({
       short: 'Auxilios',
       call: 'Llamar al {{number}}',
       callFailed: 'Este dispositivo no puede llamar. Marca el {{number}} desde cualquier teléfono.',
+      child: '¿Un niño pequeño o una persona frágil? Busca atención médica pronto.',
+      noSignal:
+        '¿Sin cobertura? Prueba el {{number}} igualmente: puede usar la red de cualquier operador. Sin ninguna red no conectará. Di en qué playa estás.',
       stepsTitle: 'Qué hacer',
       steps: {
         '1': {
@@ -163,7 +170,6 @@ export const firstAid = inFourLanguages({
           pain: 'Dolor intenso que no cede',
           unwell: 'Náuseas, mareo, calambres o dolor de cabeza',
           physalia: 'Cualquier picadura de carabela portuguesa',
-          person: 'Picadura a un niño pequeño o a una persona frágil',
         },
       },
       stillSting: 'Las medusas muertas y los tentáculos sueltos también pican.',
@@ -178,6 +184,9 @@ export const firstAid = inFourLanguages({
       short: 'Auxilis',
       call: 'Truca al {{number}}',
       callFailed: 'Aquest dispositiu no pot trucar. Marca el {{number}} des de qualsevol telèfon.',
+      child: 'Un infant petit o una persona fràgil? Cerca atenció mèdica aviat.',
+      noSignal:
+        'Sense cobertura? Prova el {{number}} igualment: pot fer servir la xarxa de qualsevol operador. Sense cap xarxa no connectarà. Digues a quina platja ets.',
       stepsTitle: 'Què cal fer',
       steps: {
         '1': {
@@ -220,7 +229,6 @@ export const firstAid = inFourLanguages({
           pain: 'Dolor intens que no passa',
           unwell: 'Nàusees, mareig, rampes o mal de cap',
           physalia: 'Qualsevol picada de caravel·la portuguesa',
-          person: 'Picada a un infant petit o a una persona fràgil',
         },
       },
       stillSting: 'Les meduses mortes i els tentacles solts també piquen.',

@@ -1,10 +1,15 @@
+import { species } from './species.ts';
 import { inFourLanguages } from './translation.ts';
 
 export const guide = inFourLanguages({
   en: {
+    ...species.en,
     guide: {
       species: 'Five species to know',
       sting: 'Sting: {{label}} ({{severity}} of {{max}})',
+      looks: 'Looks',
+      size: 'Size',
+      confusedWith: 'Often confused with',
       where: 'Where',
       season: 'Season',
     },
@@ -14,38 +19,21 @@ export const guide = inFourLanguages({
       allYear: 'All year, mainly {{months}}',
       rare: 'Rare, mostly {{months}}',
     },
-    species: {
-      'pelagia-noctiluca': {
-        name: 'Mauve stinger',
-        one: 'A mauve stinger',
-        habitat: 'Open sea. Swarms drift inshore, especially on the Tramuntana coast.',
-      },
-      'rhizostoma-pulmo': {
-        name: 'Barrel jellyfish',
-        one: 'A barrel jellyfish',
-        habitat: 'Near the surface.',
-      },
-      'cotylorhiza-tuberculata': {
-        name: 'Fried-egg jellyfish',
-        one: 'A fried-egg jellyfish',
-        habitat: 'Warm coastal water, often with small fish alongside.',
-      },
-      'carybdea-marsupialis': {
-        name: 'Mediterranean box jellyfish',
-        one: 'A Mediterranean box jellyfish',
-        habitat: 'Shallow beaches, bays and harbours, very locally. Not confirmed on Mallorca.',
-      },
-      'physalia-physalis': {
-        name: 'Portuguese man-of-war',
-        one: 'A Portuguese man-of-war',
-        habitat: 'Floats on the surface, blown in from the Atlantic. A colony, not a true jellyfish.',
-      },
+    lookalike: {
+      velella:
+        'By-the-wind sailor (Velella velella), a flat blue disc of up to 8 cm with a thin sail and no gas float. Go by shape, not size. The sailor stings little or not at all, but touch neither.',
+      aurelia:
+        'Moon jellyfish (Aurelia), a flat, see-through bell, usually up to 25 cm, with four whitish or pink horseshoes in the middle. The moon jellyfish stings little or not at all, but touch neither.',
     },
   },
   de: {
+    ...species.de,
     guide: {
       species: 'Fünf Arten, die man kennen sollte',
       sting: 'Stich: {{label}} ({{severity}} von {{max}})',
+      looks: 'Aussehen',
+      size: 'Größe',
+      confusedWith: 'Oft verwechselt mit',
       where: 'Wo',
       season: 'Saison',
     },
@@ -55,39 +43,21 @@ export const guide = inFourLanguages({
       allYear: 'Ganzjährig, vor allem {{months}}',
       rare: 'Selten, meist {{months}}',
     },
-    species: {
-      'pelagia-noctiluca': {
-        name: 'Leuchtqualle',
-        one: 'eine Leuchtqualle',
-        habitat:
-          'Offenes Meer. Schwärme treiben an die Küste, besonders an der Tramuntana. Auf Mallorca oft Feuerqualle genannt.',
-      },
-      'rhizostoma-pulmo': {
-        name: 'Lungenqualle',
-        one: 'eine Lungenqualle',
-        habitat: 'Nahe der Wasseroberfläche.',
-      },
-      'cotylorhiza-tuberculata': {
-        name: 'Spiegeleiqualle',
-        one: 'eine Spiegeleiqualle',
-        habitat: 'Warmes Küstenwasser, oft in Begleitung kleiner Fische.',
-      },
-      'carybdea-marsupialis': {
-        name: 'Mittelmeer-Würfelqualle',
-        one: 'eine Mittelmeer-Würfelqualle',
-        habitat: 'Flache Strände, Buchten und Häfen, nur örtlich. Für Mallorca nicht bestätigt.',
-      },
-      'physalia-physalis': {
-        name: 'Portugiesische Galeere',
-        one: 'eine Portugiesische Galeere',
-        habitat: 'Treibt an der Oberfläche, vom Atlantik hereingeweht. Eine Kolonie, keine echte Qualle.',
-      },
+    lookalike: {
+      velella:
+        'Segelqualle (Velella velella), eine flache blaue Scheibe bis 8 cm mit dünnem Segel und ohne Gasblase. Achte auf die Form, nicht auf die Größe. Die Segelqualle nesselt kaum oder gar nicht. Berühre trotzdem keine von beiden.',
+      aurelia:
+        'Ohrenqualle (Aurelia), ein flacher, durchsichtiger Schirm, meist bis 25 cm, mit vier weißlichen oder rosa Hufeisen in der Mitte. Die Ohrenqualle nesselt kaum oder gar nicht. Berühre trotzdem keine von beiden.',
     },
   },
   es: {
+    ...species.es,
     guide: {
       species: 'Cinco especies que conviene conocer',
       sting: 'Picadura: {{label}} ({{severity}} de {{max}})',
+      looks: 'Aspecto',
+      size: 'Tamaño',
+      confusedWith: 'Se confunde a menudo con',
       where: 'Dónde',
       season: 'Temporada',
     },
@@ -97,39 +67,21 @@ export const guide = inFourLanguages({
       allYear: 'Todo el año, sobre todo {{months}}',
       rare: 'Poco frecuente, sobre todo {{months}}',
     },
-    species: {
-      'pelagia-noctiluca': {
-        name: 'Medusa luminiscente',
-        one: 'una medusa luminiscente',
-        habitat: 'Mar abierto. Llega a la costa en enjambres, sobre todo a la de Tramuntana.',
-      },
-      'rhizostoma-pulmo': {
-        name: 'Acalefo azul (aguamala)',
-        one: 'un acalefo azul',
-        habitat: 'Cerca de la superficie.',
-      },
-      'cotylorhiza-tuberculata': {
-        name: 'Medusa huevo frito',
-        one: 'una medusa huevo frito',
-        habitat: 'Aguas costeras cálidas, a menudo acompañada de peces pequeños.',
-      },
-      'carybdea-marsupialis': {
-        name: 'Cubomedusa mediterránea',
-        one: 'una cubomedusa mediterránea',
-        habitat: 'Playas poco profundas, bahías y puertos, de forma muy local. No confirmada en Mallorca.',
-      },
-      'physalia-physalis': {
-        name: 'Carabela portuguesa',
-        one: 'una carabela portuguesa',
-        habitat:
-          'Flota en la superficie; el viento la trae del Atlántico. Es una colonia, no una medusa verdadera.',
-      },
+    lookalike: {
+      velella:
+        'Velero (Velella velella), un disco plano y azul de hasta 8 cm con una vela fina y sin flotador de gas. Fíjate en la forma, no en el tamaño. El velero pica poco o nada, pero no toques ninguno de los dos.',
+      aurelia:
+        'Medusa luna (Aurelia), una campana plana y transparente, normalmente de hasta 25 cm, con cuatro herraduras blanquecinas o rosas en el centro. La medusa luna pica poco o nada, pero no toques ninguna de las dos.',
     },
   },
   ca: {
+    ...species.ca,
     guide: {
       species: 'Cinc espècies que convé conèixer',
       sting: 'Picada: {{label}} ({{severity}} de {{max}})',
+      looks: 'Aspecte',
+      size: 'Mida',
+      confusedWith: 'Es confon sovint amb',
       where: 'On',
       season: 'Temporada',
     },
@@ -139,29 +91,11 @@ export const guide = inFourLanguages({
       allYear: "Tot l'any, sobretot {{months}}",
       rare: 'Poc freqüent, sobretot {{months}}',
     },
-    species: {
-      'pelagia-noctiluca': {
-        name: 'Medusa luminescent',
-        one: 'una medusa luminescent',
-        habitat: 'Mar oberta. Arriba a la costa en eixams, sobretot a la de Tramuntana.',
-      },
-      'rhizostoma-pulmo': { name: 'Borm blau', one: 'un borm blau', habitat: 'A prop de la superfície.' },
-      'cotylorhiza-tuberculata': {
-        name: 'Medusa ou ferrat',
-        one: 'una medusa ou ferrat',
-        habitat: 'Aigües costaneres càlides, sovint acompanyada de peixos petits.',
-      },
-      'carybdea-marsupialis': {
-        name: 'Cubomedusa mediterrània',
-        one: 'una cubomedusa mediterrània',
-        habitat: 'Platges poc fondes, badies i ports, de manera molt local. No confirmada a Mallorca.',
-      },
-      'physalia-physalis': {
-        name: 'Caravel·la portuguesa',
-        one: 'una caravel·la portuguesa',
-        habitat:
-          "Sura a la superfície; el vent la porta de l'Atlàntic. És una colònia, no una medusa vertadera.",
-      },
+    lookalike: {
+      velella:
+        "Barqueta de Sant Pere (Velella velella), un disc pla i blau de fins a 8 cm amb una vela fina i sense flotador de gas. Fixa't en la forma, no en la mida. La barqueta pica poc o gens, però no en toquis cap de les dues.",
+      aurelia:
+        'Medusa lluna (Aurelia), una campana plana i transparent, normalment de fins a 25 cm, amb quatre ferradures blanquinoses o roses al centre. La medusa lluna pica poc o gens, però no en toquis cap de les dues.',
     },
   },
 });

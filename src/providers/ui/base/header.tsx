@@ -10,6 +10,8 @@ import { SPACE, TOUCH_TARGET, TYPE, type Variant } from '@/config/theme';
 
 export interface HeaderProps {
   title: string;
+  /** The title's size, where the usual one would compete with the body. */
+  variant?: Variant;
   /** Given on screens above the tabs. */
   onBack?: () => void;
   /** Buttons between the title and first aid. */
@@ -31,9 +33,14 @@ function roomFor(title: string, variant: Variant): number {
 }
 
 /** Where the title has no room beside the buttons, it moves under them. */
-export function Header({ title, onBack, actions, firstAid = true }: HeaderProps): ReactNode {
+export function Header({
+  title,
+  onBack,
+  actions,
+  firstAid = true,
+  variant = onBack ? 'barTitle' : 'title',
+}: HeaderProps): ReactNode {
   const { t } = useWords();
-  const variant = onBack ? 'barTitle' : 'title';
   return (
     <View>
       {onBack && (

@@ -116,11 +116,16 @@ function Body({ subtitle, refresh, ref, onBack, footer, children }: BodyProps & 
 }
 
 /** A screen whose body scrolls. A new `topic` starts at the top. */
-export function Page({ topic, ...props }: ScreenProps & BodyProps & { topic?: string | number }): ReactNode {
-  const { title, onBack, actions, firstAid, footer } = props;
+export function Page({
+  topic,
+  subtitle,
+  refresh,
+  ref,
+  ...screen
+}: ScreenProps & BodyProps & { topic?: string | number }): ReactNode {
   return (
-    <Screen {...{ title, onBack, actions, firstAid, footer }}>
-      <Body key={topic} {...props} />
+    <Screen {...screen}>
+      <Body key={topic} subtitle={subtitle} refresh={refresh} ref={ref} {...screen} />
     </Screen>
   );
 }

@@ -8,7 +8,7 @@ import { Heading, Text } from '../base/text';
 import { usePalette } from '../base/use-palette';
 import { useWords } from '../base/use-words';
 import { EMERGENCY_NUMBER as number } from '@/config/island';
-import { RADIUS } from '@/config/theme';
+import { RADIUS, RESCUE, SPACE } from '@/config/theme';
 
 const STEPS = [1, 2, 3, 4, 5] as const;
 
@@ -30,11 +30,17 @@ export function FirstAid(): ReactNode {
   const palette = usePalette();
   return (
     <>
-      <Card style={{ borderColor: palette.accent }}>
-        <Heading>{t('firstAid.danger.title', { number })}</Heading>
-        <Signs signs={t('firstAid.danger.signs', { returnObjects: true })} />
-        <Text variant="small">{t('firstAid.danger.injector')}</Text>
-      </Card>
+      <View style={layout.stack}>
+        <View style={[styles.child, { backgroundColor: palette.tint }]}>
+          <Text bold>{t('firstAid.child')}</Text>
+        </View>
+        <Card style={styles.danger}>
+          <Heading>{t('firstAid.danger.title', { number })}</Heading>
+          <Signs signs={t('firstAid.danger.signs', { returnObjects: true })} />
+          <Text variant="small">{t('firstAid.danger.injector')}</Text>
+          <Text variant="small">{t('firstAid.noSignal', { number })}</Text>
+        </Card>
+      </View>
       <Section title={t('firstAid.stepsTitle')}>
         {STEPS.map((step) => (
           <View key={step} testID="first-aid-step" accessible style={layout.topRow}>
@@ -62,6 +68,8 @@ export function FirstAid(): ReactNode {
 }
 
 const styles = StyleSheet.create({
+  child: { padding: SPACE.m, borderRadius: RADIUS.control },
+  danger: { borderWidth: 2, borderColor: RESCUE.fill },
   number: {
     minWidth: 32,
     minHeight: 32,

@@ -1,7 +1,9 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import Svg, { G, Rect } from 'react-native-svg';
 
 import type { SpeciesId } from '@/config/species';
+import { RADIUS, SPACE } from '@/config/theme';
 
 import { Carybdea } from './drawing-carybdea';
 import { Cotylorhiza } from './drawing-cotylorhiza';
@@ -21,8 +23,8 @@ const DRAWINGS: Record<SpeciesId, () => ReactElement> = {
   'physalia-physalis': Physalia,
 };
 
-/** Hidden from screen readers: the card beside it gives the name. */
-export function SpeciesDrawing({ id, size }: { id: SpeciesId; size: number }): ReactElement {
+/** Hidden from screen readers: the card beside it describes the animal. */
+export function SpeciesDrawing({ id, size }: { id: SpeciesId; size: number | '100%' }): ReactElement {
   const Drawing = DRAWINGS[id];
   return (
     <Svg width={size} height={size} viewBox="0 0 120 120" aria-hidden>
@@ -33,3 +35,30 @@ export function SpeciesDrawing({ id, size }: { id: SpeciesId; size: number }): R
     </Svg>
   );
 }
+
+/** Several animals side by side in one stretch of sea. */
+export function SpeciesBanner({ ids }: { ids: readonly SpeciesId[] }): ReactElement {
+  return (
+    <View testID="species-art" style={styles.banner}>
+      {ids.map((id, index) => (
+        <View key={id} style={[styles.animal, index % 2 === 0 && styles.deeper]}>
+          <SpeciesDrawing id={id} size="100%" />
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: {
+    flexDirection: 'row',
+    alignItems: 'flex-start',
+    justifyContent: 'center',
+    paddingHorizontal: SPACE.s,
+    paddingVertical: SPACE.xl,
+    borderRadius: RADIUS.block,
+    backgroundColor: SEA,
+  },
+  animal: { flex: 1, maxWidth: 132, aspectRatio: 1 },
+  deeper: { marginTop: SPACE.xl },
+});
