@@ -57,7 +57,14 @@ const options = {
 if (!isInstalled(ROOT)) {
   console.error('Installing dependencies, which takes about a minute…');
   const install = existsSync(join(ROOT, 'node_modules')) ? ['install', '--no-save'] : ['ci'];
-  const flags = ['--include=dev', '--global=false', '--dry-run=false', '--no-audit', '--no-fund'];
+  const flags = [
+    '--prefer-offline',
+    '--include=dev',
+    '--global=false',
+    '--dry-run=false',
+    '--no-audit',
+    '--no-fund',
+  ];
   await runWithNode(node, ['npm', ...install, ...flags], { ...options, stdio: ['ignore', 2, 2] });
 }
 
