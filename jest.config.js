@@ -1,10 +1,21 @@
+import android from 'jest-expo/android/jest-preset.js';
+import ios from 'jest-expo/ios/jest-preset.js';
+
 const ESM_PACKAGES =
   'react-native|@react-native|expo|@expo|standard-navigation|@rnmapbox|@shopify/flash-list|@gorhom|fast-check|pure-rand';
 
-const phone = (platform) => ({
+const SCRIPTS = '\\.[jt]sx?$';
+
+function phoneTransform(platform) {
+  const [babelJest, babelOptions] = { ios, android }[platform].transform[SCRIPTS];
+  return { [SCRIPTS]: ['<rootDir>/tests/support/phone-transform.cjs', { babelJest, babelOptions }] };
+}
+
+const phone = (platform, ...names) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  testMatch: ['<rootDir>/tests/app/**/*.test.ts?(x)'],
+  testMatch: names.map((name) => `<rootDir>/tests/app/**/${name}.test.ts?(x)`),
+  transform: phoneTransform(platform),
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: ['jest', 'phone', 'screen'].map((part) => `<rootDir>/tests/app/support/${part}-setup.js`),
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
@@ -29,8 +40,9 @@ export default {
   projects: [
     node('unit', 'src', 'scripts'),
     node('server', 'server', 'tests/server'),
-    phone('ios'),
-    phone('android'),
+    phone('ios', '*'),
+    // A file named *.both.test.* covers something in which the platforms differ.
+    phone('android', 'acceptance*', '*.both'),
     node('browser', 'tests/browser'),
     node('release', 'tests/release'),
     node('real-data', 'tests/real-data'),
