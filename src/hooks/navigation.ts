@@ -1,7 +1,13 @@
 import { router } from 'expo-router';
 
+// `navigate` does nothing when its screen is already on top, so a double tap opens it once.
+
 export function openBeach(id: string): void {
-  router.push({ pathname: '/beach/[id]', params: { id } });
+  router.navigate({ pathname: '/beach/[id]', params: { id } });
+}
+
+export function openMethod(): void {
+  router.navigate('/method');
 }
 
 /** A screen opened by a link has nothing behind it. */

@@ -8,6 +8,7 @@ import { firstAid } from './first-aid.ts';
 import { format } from './format.ts';
 import { guide } from './guide.ts';
 import { location } from './location.ts';
+import { lower } from './lower.ts';
 import { map } from './map.ts';
 import { method } from './method.ts';
 import { onboarding } from './onboarding.ts';
@@ -15,7 +16,9 @@ import { reading } from './reading.ts';
 import { reason } from './reason.ts';
 import { report } from './report.ts';
 import { search } from './search.ts';
+import { seen } from './seen.ts';
 import { settings } from './settings.ts';
+import { sighting } from './sighting.ts';
 
 // eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- the texts are the type
 export function catalogueIn(language: Language) {
@@ -29,6 +32,7 @@ export function catalogueIn(language: Language) {
     ...format[language],
     ...guide[language],
     ...location[language],
+    ...lower[language],
     ...map[language],
     ...method[language],
     ...onboarding[language],
@@ -36,7 +40,9 @@ export function catalogueIn(language: Language) {
     ...reason[language],
     ...report[language],
     ...search[language],
+    ...seen[language],
     ...settings[language],
+    ...sighting[language],
   };
 }
 

@@ -4,13 +4,11 @@ export const format = inFourLanguages({
   en: {
     format: {
       decimal: '.',
-      day: 'EEE d MMM',
-      spokenDay: '{{weekday}} {{day}} {{month}}',
-      month: { consonant: '{{name}}', vowel: '{{name}}' },
-      timeToday: '{{time}}',
+      timeToday: 'today, {{time}}',
       timeOnDay: '{{day}}, {{time}}',
       monthRange: '{{from}} to {{to}}',
     },
+    pastDay: { today: 'today', yesterday: 'yesterday', earlier: '{{days}} days ago', on: 'on {{day}}' },
     age: {
       now: 'just now',
       minutes: '{{minutes}} min ago',
@@ -21,13 +19,11 @@ export const format = inFourLanguages({
   de: {
     format: {
       decimal: ',',
-      day: 'EEE, d. MMM',
-      spokenDay: '{{weekday}}, {{day}}. {{month}}',
-      month: { consonant: '{{name}}', vowel: '{{name}}' },
       timeToday: 'heute, {{time}} Uhr',
       timeOnDay: '{{day}}, {{time}} Uhr',
       monthRange: '{{from}} bis {{to}}',
     },
+    pastDay: { today: 'heute', yesterday: 'gestern', earlier: 'vor {{days}} Tagen', on: 'am {{day}}' },
     age: {
       now: 'gerade eben',
       minutes: 'vor {{minutes}} Min.',
@@ -38,13 +34,11 @@ export const format = inFourLanguages({
   es: {
     format: {
       decimal: ',',
-      day: 'EEE d MMM',
-      spokenDay: '{{weekday}} {{day}} de {{month}}',
-      month: { consonant: '{{name}}', vowel: '{{name}}' },
       timeToday: 'hoy, {{time}}',
       timeOnDay: '{{day}}, {{time}}',
       monthRange: 'de {{from}} a {{to}}',
     },
+    pastDay: { today: 'hoy', yesterday: 'ayer', earlier: 'hace {{days}} días', on: 'el {{day}}' },
     age: {
       now: 'hace un momento',
       minutes: 'hace {{minutes}} min',
@@ -55,13 +49,11 @@ export const format = inFourLanguages({
   ca: {
     format: {
       decimal: ',',
-      day: 'EEE d MMM',
-      spokenDay: '{{weekday}} {{day}} {{month}}',
-      month: { consonant: 'de {{name}}', vowel: "d'{{name}}" },
       timeToday: 'avui, {{time}}',
       timeOnDay: '{{day}}, {{time}}',
       monthRange: '{{from}} a {{to}}',
     },
+    pastDay: { today: 'avui', yesterday: 'ahir', earlier: 'fa {{days}} dies', on: 'el {{day}}' },
     age: {
       now: 'ara mateix',
       minutes: 'fa {{minutes}} min',

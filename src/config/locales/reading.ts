@@ -8,7 +8,7 @@ export const reading = inFourLanguages({
       WATCH: 'Jellyfish could reach this beach, so check the water carefully before you swim.',
       ELEVATED: 'Jellyfish are more likely here, so ask a lifeguard or choose another beach.',
       NONE: 'We cannot tell how likely jellyfish are, so check the flags and the water yourself.',
-      redFlag: 'A red flag was reported here: do not swim while it is flying.',
+      redFlag: 'Do not swim while the red flag is flying.',
     },
     reading: {
       today: 'Jellyfish likelihood today, {{day}}',
@@ -18,6 +18,7 @@ export const reading = inFourLanguages({
       forecastAlone: 'Forecast alone: {{level}}',
       dated: 'Reading dated {{when}}',
       arrival: '{{beach}}, jellyfish likelihood: {{level}}',
+      shared: '{{beach}}, jellyfish likelihood on {{day}}: {{level}}',
       why: 'Why',
       nextDays: 'Next three days',
       todayShort: 'Today',
@@ -33,7 +34,7 @@ export const reading = inFourLanguages({
       ELEVATED:
         'Hier ist eher mit Quallen zu rechnen: Frag die Badeaufsicht oder wähle einen anderen Strand.',
       NONE: 'Wir können nicht sagen, wie wahrscheinlich Quallen sind: Achte selbst auf die Flaggen und das Wasser.',
-      redFlag: 'Hier wurde eine rote Flagge gemeldet: Geh nicht ins Wasser, solange sie weht.',
+      redFlag: 'Geh nicht ins Wasser, solange die rote Flagge weht.',
     },
     reading: {
       today: 'Quallenrisiko heute, {{day}}',
@@ -43,6 +44,7 @@ export const reading = inFourLanguages({
       forecastAlone: 'Vorhersage allein: {{level}}',
       dated: 'Stand der Prognose: {{when}}',
       arrival: '{{beach}}, Quallenrisiko: {{level}}',
+      shared: '{{beach}}, Quallenrisiko am {{day}}: {{level}}',
       why: 'Warum',
       nextDays: 'Die nächsten drei Tage',
       todayShort: 'Heute',
@@ -58,7 +60,7 @@ export const reading = inFourLanguages({
       WATCH: 'Podrían llegar medusas a esta playa: revisa bien el agua antes de bañarte.',
       ELEVATED: 'Aquí es más probable que haya medusas: pregunta al socorrista o elige otra playa.',
       NONE: 'No podemos saber si es probable que haya medusas: fíjate en las banderas y en el agua.',
-      redFlag: 'Hay un aviso de bandera roja en esta playa: no te bañes mientras ondee.',
+      redFlag: 'No te bañes mientras ondee la bandera roja.',
     },
     reading: {
       today: 'Riesgo de medusas hoy, {{day}}',
@@ -68,6 +70,7 @@ export const reading = inFourLanguages({
       forecastAlone: 'Solo con la previsión: {{level}}',
       dated: 'Fecha de la previsión: {{when}}',
       arrival: '{{beach}}, riesgo de medusas: {{level}}',
+      shared: '{{beach}}, riesgo de medusas el {{day}}: {{level}}',
       why: 'Por qué',
       nextDays: 'Próximos tres días',
       todayShort: 'Hoy',
@@ -83,7 +86,7 @@ export const reading = inFourLanguages({
       WATCH: "Podrien arribar meduses a aquesta platja: mira bé l'aigua abans de banyar-te.",
       ELEVATED: 'Aquí és més probable que hi hagi meduses: consulta el socorrista o tria una altra platja.',
       NONE: "No podem saber si és probable que hi hagi meduses: fixa't en les banderes i en l'aigua.",
-      redFlag: 'Hi ha un avís de bandera vermella en aquesta platja: no et banyis mentre onegi.',
+      redFlag: 'No et banyis mentre onegi la bandera vermella.',
     },
     reading: {
       today: 'Risc de meduses avui, {{day}}',
@@ -93,6 +96,7 @@ export const reading = inFourLanguages({
       forecastAlone: 'Només amb la previsió: {{level}}',
       dated: 'Data de la previsió: {{when}}',
       arrival: '{{beach}}, risc de meduses: {{level}}',
+      shared: '{{beach}}, risc de meduses el {{day}}: {{level}}',
       why: 'Per què',
       nextDays: 'Pròxims tres dies',
       todayShort: 'Avui',

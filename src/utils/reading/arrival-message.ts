@@ -1,8 +1,9 @@
-import type { Beach, Reading } from '../../config/model.ts';
-import { beachName } from '../text/format.ts';
+import type { Beach, Reading, SeenNearby } from '../../config/model.ts';
+import { beachName, joinTexts } from '../text/format.ts';
 import type { Words } from '../text/words.ts';
-import { caveatText, type DataStatus, datedText } from './data-status.ts';
-import { topReasonText } from './sentences.ts';
+import { type DataStatus, datedText, finalCaveatText } from './data-status.ts';
+import { seenBesides, seenShortText } from './seen-text.ts';
+import { summaryText } from './summary.ts';
 
 export interface ArrivalMessage {
   beachId: string;
@@ -15,23 +16,23 @@ export function arrivalMessage(
   today: Reading,
   status: DataStatus,
   words: Words,
+  seen?: SeenNearby,
 ): ArrivalMessage {
   const { t } = words;
-  // A notification cannot be updated later, so what is still being checked has not been checked.
-  const settled = {
-    ...status,
-    ...(status.sightings === 'checking' && { sightings: 'unchecked' as const }),
-    ...(status.reports === 'checking' && { reports: 'unchecked' as const }),
-  };
+  const summary = summaryText(today, { day: 0 }, words);
+  const marks = seenBesides(today, seen);
+  const nearby = marks && `${seenShortText(marks, beach.id, words)}.`;
+  // A closed notification shows only its start, so reports go before the weather.
+  const news = today.reasons[0]?.kind === 'REPORT' ? [summary, nearby] : [nearby, summary];
   const lines = [
     status.sample && t('data.sample'),
-    topReasonText(today, 'today', words),
-    caveatText(settled, words),
-    today.score !== null && today.datedAt && datedText(today.datedAt, status.now, words),
+    ...news,
+    finalCaveatText(status, words),
+    datedText(today, status.now, words),
   ];
   return {
     beachId: beach.id,
     title: t('reading.arrival', { beach: beachName(beach, words), level: t(`level.${today.level}`) }),
-    body: lines.filter(Boolean).join('\n'),
+    body: joinTexts(lines, '\n'),
   };
 }

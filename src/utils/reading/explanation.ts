@@ -2,7 +2,7 @@ import type { Reading, Reason } from '../../config/model.ts';
 import { SCORE_RULES } from '../../config/rules.ts';
 import type { Words } from '../text/words.ts';
 import { totalPoints } from './score.ts';
-import { reasonText, type Tense } from './sentences.ts';
+import { noReasonText, type Occasion, reasonText } from './sentences.ts';
 import { wholeShares } from './shares.ts';
 
 /** A reason with its points, or a remark about the reading as a whole. */
@@ -12,25 +12,24 @@ export interface ExplanationLine {
   points?: string;
 }
 
-function remarkOn({ score, reasons }: Reading, { t }: Words): string | undefined {
-  if (score === null) return t('reason.unavailable');
-  if (reasons.length === 0) return t('reason.none');
+function cappedText({ reasons }: Reading, { t }: Words): string | undefined {
+  const max = SCORE_RULES.maxScore;
   const total = totalPoints(reasons);
-  return total > score ? t('reading.capped', { total, max: SCORE_RULES.maxScore }) : undefined;
+  return total > max ? t('reading.capped', { total, max }) : undefined;
 }
 
 /** Everything that "Why" says about a reading, in order. */
-export function explain(reading: Reading, tense: Tense, words: Words): ExplanationLine[] {
+export function explain(reading: Reading, occasion: Occasion, words: Words): ExplanationLine[] {
   const shares = wholeShares(reading.reasons);
   const lines = reading.reasons.map((reason, index): ExplanationLine => {
     const share = shares[index] ? `+${shares[index]}` : '<1';
     return {
       reason,
-      text: reasonText(reason, tense, words),
+      text: reasonText(reason, reading, occasion.day, words),
       points: reason.kind === 'REPORT' ? undefined : share,
     };
   });
-  const remark = remarkOn(reading, words);
+  const remark = noReasonText(reading, occasion, words) ?? cappedText(reading, words);
   return remark ? [...lines, { text: remark }] : lines;
 }
 

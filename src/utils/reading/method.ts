@@ -57,13 +57,15 @@ export function scoreParts(words: Words): ScorePart[] {
   ];
 }
 
-const LEVEL_RANGES = {
-  LOW: { from: 0, to: watchFrom - 1 },
-  WATCH: { from: watchFrom, to: elevatedFrom - 1 },
-  ELEVATED: { from: elevatedFrom, to: maxScore },
-};
+/** The scores that give each level, ends included. */
+export const LEVEL_BANDS = [
+  { level: 'LOW', from: 0, to: watchFrom - 1 },
+  { level: 'WATCH', from: watchFrom, to: elevatedFrom - 1 },
+  { level: 'ELEVATED', from: elevatedFrom, to: maxScore },
+] as const;
 
 export function levelRangeText(level: Level, { t }: Words): string {
-  if (level === 'NONE') return t('method.noReading', { hours: FORECAST_RULES.maxAgeMs / HOUR_MS });
-  return t('method.range', LEVEL_RANGES[level]);
+  const band = LEVEL_BANDS.find((each) => each.level === level);
+  if (!band) return t('method.noReading', { hours: FORECAST_RULES.maxAgeMs / HOUR_MS });
+  return t('method.range', band);
 }

@@ -1,13 +1,28 @@
-import type { Reading, Reason, ReasonParams } from '../../config/model.ts';
+import type { NamedSighting, Reading, Reason, ReasonParams } from '../../config/model.ts';
 import { SCORE_RULES } from '../../config/rules.ts';
-import { SPECIES } from '../../config/species.ts';
-import { formatAge, formatDecimal, formatMonth } from '../text/format.ts';
+import {
+  capitalise,
+  compassPoint,
+  formatAge,
+  formatDecimal,
+  formatKm,
+  formatMonth,
+  joinTexts,
+} from '../text/format.ts';
 import type { Words } from '../text/words.ts';
+import { pastDayText, type ReadDay } from './past-day.ts';
+import { lookAlikeOf, severityOf, speciesOf } from './taxa.ts';
 
-/** Whether a reading is today's or a later day's. */
-export type Tense = 'today' | 'later';
+/** What a reading's words depend on, besides the reading. */
+export interface Occasion {
+  /** 0 for today, and up to 3 for the days after it. */
+  day: number;
+  /** The forecast is still on its way. */
+  loading?: boolean;
+}
 
-const COMPASS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'] as const;
+type Tense = 'today' | 'later';
+
 const STRAIGHT_UNDER_DEG = 30;
 
 function windSentence(
@@ -15,60 +30,101 @@ function windSentence(
   tense: Tense,
   { t }: Words,
 ): string {
-  const point = COMPASS.at(Math.round(fromDeg / 45) % COMPASS.length)!;
   return t(`reason.wind.${tense}.${offAxisDeg < STRAIGHT_UNDER_DEG ? 'straight' : 'angled'}`, {
     // A breath of wind still adds points, and "up to 0 km/h" would not explain them.
     speed: Math.max(1, Math.round(speedKmh)),
-    from: t(`from.${point}`),
+    from: t(`from.${compassPoint(fromDeg)}`),
   });
 }
 
-function sightingSentences({ taxon, km, daysAgo, others }: ReasonParams['SIGHTING'], words: Words): string {
-  const { t } = words;
-  const species = SPECIES.find(({ scientificName }) => `${taxon} `.startsWith(`${scientificName} `));
-  const when = daysAgo === 0 ? 'today' : daysAgo === 1 ? 'yesterday' : 'earlier';
-  const seen = t(`reason.sighting.${when}`, {
-    animal: species ? t(`species.${species.id}.one`) : t('reason.sighting.unlisted', { taxon }),
-    distance:
-      km < 1 ? t('reason.sighting.close') : t('reason.sighting.away', { km: formatDecimal(km, words) }),
-    days: daysAgo,
-  });
-  return [
-    seen,
-    species && t(`reason.sighting.sting.${species.severity}`),
-    others > 0 && t('reason.sighting.others', { count: others }),
-  ]
-    .filter(Boolean)
-    .join(' ');
+function animalName(taxon: string, { t }: Words): string {
+  const species = speciesOf(taxon);
+  if (species) return t(`species.${species.id}.one`);
+  return t(`sighting.animal.${lookAlikeOf(taxon)?.id ?? 'unlisted'}`, { taxon });
 }
 
-export function reasonText({ kind, params }: Reason, tense: Tense, words: Words): string {
+function seenSentence({ taxon, km, daysAgo }: NamedSighting, read: ReadDay, words: Words): string {
   const { t } = words;
+  // Spanish and Catalan have a tense of their own for today.
+  const today = daysAgo === 0 && read.day === 0;
+  return capitalise(
+    t(today ? 'sighting.seenToday' : 'sighting.seen', {
+      animal: animalName(taxon, words),
+      distance: km < 1 ? t('sighting.close') : t('sighting.away', { distance: formatKm(km, words) }),
+      when: pastDayText(daysAgo, read, words),
+    }),
+  );
+}
+
+function sightingSentences(strongest: ReasonParams['SIGHTING'], read: ReadDay, words: Words): string {
+  const { t } = words;
+  const { worse, others } = strongest;
+  const severity = severityOf((worse ?? strongest).taxon);
+  const unnamed = worse ? others - 1 : others;
+  return joinTexts([
+    seenSentence(strongest, read, words),
+    worse && seenSentence(worse, read, words),
+    severity && t(`sighting.sting.${severity}`),
+    unnamed > 0 && t('sighting.others', { count: unnamed }),
+  ]);
+}
+
+/** What was reported, without what that does to the level. */
+export function reportedText(report: ReasonParams['REPORT'], words: Words): string {
+  return joinTexts(
+    [report, report.jellyfish].map(
+      (told) => told && words.t(`reason.report.${told.type}`, { age: formatAge(told.minutesAgo, words) }),
+    ),
+  );
+}
+
+/** One of a reading's reasons, in whole sentences. */
+export function reasonText({ kind, params }: Reason, reading: Reading, day: number, words: Words): string {
+  const { t } = words;
+  const tense = day === 0 ? 'today' : 'later';
   switch (kind) {
     case 'WIND_ONSHORE':
       return windSentence(params, tense, words);
     case 'SWELL_SHOREWARD':
       return t(`reason.swell.${tense}`, { height: formatDecimal(Math.max(0.1, params.heightM), words) });
-    case 'SEASON':
-      return t(`reason.season.${params.peak ? 'peak' : 'edge'}`, { month: formatMonth(params.month, words) });
-    case 'SIGHTING':
-      return sightingSentences(params, words);
-    case 'REPORT': {
-      const what = t(`reason.report.${params.type}`, { age: formatAge(params.minutesAgo, words) });
-      return `${what} ${t(`reason.report.${params.effect}`)}`;
+    case 'SEASON': {
+      // Beside "Low", a bare "peak season" reads as a contradiction.
+      const alone = reading.reasons.every((reason) => reason.kind === 'SEASON' || reason.kind === 'REPORT');
+      return t(`reason.${alone ? 'seasonAlone' : 'season'}.${params.peak ? 'peak' : 'edge'}`, {
+        month: formatMonth(params.month, words),
+      });
     }
+    case 'SIGHTING':
+      return sightingSentences(params, { date: reading.date, day }, words);
+    case 'REPORT':
+      return `${reportedText(params, words)} ${t(`reason.report.${params.effect}`)}`;
   }
 }
 
-/** The one line that a list, a day card or a notification gives for a reading. */
-export function topReasonText({ reasons: [top], score }: Reading, tense: Tense, words: Words): string {
-  if (top) return reasonText(top, tense, words);
-  return words.t(score === null ? 'reason.unavailable' : 'reason.none');
+/** What stands in for the forecast's reasons when it gives none. */
+export function noReasonText(
+  { score, reasons }: Reading,
+  { loading }: Occasion,
+  { t }: Words,
+): string | undefined {
+  if (score === null) return t(loading ? 'data.loading' : 'reason.unavailable');
+  return reasons.length === 0 ? t('reason.none') : undefined;
 }
 
-export function meaningText({ level, reasons: [top] }: Reading, { t }: Words): string {
+export function topReasonText(reading: Reading, tense: Tense, words: Words): string {
+  const [top] = reading.reasons;
+  const day = tense === 'today' ? 0 : 1;
+  return top ? reasonText(top, reading, day, words) : noReasonText(reading, { day }, words)!;
+}
+
+/** The reports that decide a reading's level, if any do. */
+export function decidingReport({ reasons: [top] }: Reading): ReasonParams['REPORT'] | undefined {
+  return top?.kind === 'REPORT' ? top.params : undefined;
+}
+
+export function meaningText(reading: Reading, { t }: Words): string {
   // A red flag may be for surf, so it must not be put into words about jellyfish.
-  return t(top?.kind === 'REPORT' && top.params.type === 'FLAG_RED' ? 'meaning.redFlag' : `meaning.${level}`);
+  return t(decidingReport(reading)?.type === 'FLAG_RED' ? 'meaning.redFlag' : `meaning.${reading.level}`);
 }
 
 export function scoreText(score: number, { t }: Words): string {

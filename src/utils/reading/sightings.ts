@@ -1,7 +1,8 @@
-import type { IsoDate, Point, Reason, Sighting } from '../../config/model.ts';
+import type { IsoDate, NamedSighting, Point, Reason, ReasonParams, Sighting } from '../../config/model.ts';
 import { FORECAST_RULES, SCORE_RULES } from '../../config/rules.ts';
 import { daysBetween } from '../time/calendar.ts';
 import { haversineKm, KM_PER_DEGREE, RADIANS_PER_DEGREE } from '../geo/distance.ts';
+import { stingRank } from './taxa.ts';
 
 const rules = SCORE_RULES.sighting;
 
@@ -9,6 +10,7 @@ interface RecentSighting extends Point {
   id: string;
   taxon: string;
   daysAgo: number;
+  sting: number;
   /** The box outside which it adds no points. */
   south: number;
   north: number;
@@ -29,6 +31,7 @@ const REACH_MARGIN = 1.02;
 /** The sightings that can count today, each once, in a fixed order so that sums never depend on input order. */
 function recentSightings(sightings: readonly Sighting[], today: IsoDate): RecentSighting[] {
   const byId = new Map<string, RecentSighting>();
+  const stings = new Map<string, number>();
   for (const { id, lat, lon, taxon, observedOn, verified } of sightings) {
     const daysAgo = daysBetween(observedOn, today);
     if (!verified || !(daysAgo >= 0 && daysAgo <= rules.withinDays)) continue;
@@ -39,7 +42,9 @@ function recentSightings(sightings: readonly Sighting[], today: IsoDate): Recent
     const latReach = (reachKm * REACH_MARGIN) / KM_PER_DEGREE;
     const lonReach = latReach / Math.cos(lat * RADIANS_PER_DEGREE);
     const [south, north, west, east] = [lat - latReach, lat + latReach, lon - lonReach, lon + lonReach];
-    byId.set(id, { id, lat, lon, taxon, daysAgo, south, north, west, east });
+    const sting = stings.get(taxon) ?? stingRank(taxon);
+    stings.set(taxon, sting);
+    byId.set(id, { id, lat, lon, taxon, daysAgo, sting, south, north, west, east });
   }
   return [...byId.values()].sort((first, second) => (first.id < second.id ? -1 : 1));
 }
@@ -57,37 +62,65 @@ export function indexSightings(sightings: readonly Sighting[], today: IsoDate): 
   return bands;
 }
 
-/** One reason for each day from today, with a gap where no sighting adds points. */
+/** The sightings that add points to one beach on one day. */
+interface Tally {
+  points: number;
+  count: number;
+  strongest: NamedSighting;
+  strongestPoints: number;
+  strongestSting: number;
+  /** Of those with the worst sting, the strongest. */
+  worst: NamedSighting;
+  worstPoints: number;
+  worstSting: number;
+}
+
+function reasonOf(tally: Tally): Reason<'SIGHTING'> {
+  const { taxon, km, daysAgo } = tally.strongest;
+  const params: ReasonParams['SIGHTING'] = { taxon, km, daysAgo, others: tally.count - 1 };
+  if (tally.worstSting > tally.strongestSting) params.worse = tally.worst;
+  return { kind: 'SIGHTING', points: Math.min(rules.maxPoints, tally.points), params };
+}
+
+/** One reason for each day from today, up to the last on which a sighting adds points. */
 export function sightingReasons(beach: Point, index: SightingIndex): (Reason<'SIGHTING'> | undefined)[] {
   const { lat, lon } = beach;
-  const { withinKm, withinDays, basePoints, lossPerKm, lossPerDay, maxPoints } = rules;
-  const reasons: Reason<'SIGHTING'>[] = [];
-  const strongestPoints: number[] = [];
+  const { withinKm, withinDays, basePoints, lossPerKm, lossPerDay } = rules;
+  const tallies: Tally[] = [];
 
   for (const sighting of index.get(bandOf(lat)) ?? []) {
     if (lon < sighting.west || lon > sighting.east) continue;
     const km = haversineKm(beach, sighting);
     if (km > withinKm) continue;
-    const { taxon, daysAgo } = sighting;
+    const { taxon, daysAgo, sting } = sighting;
+    const named = { taxon, km, daysAgo };
     const lastDay = Math.min(FORECAST_RULES.daysAhead, withinDays - daysAgo);
     for (let day = 0; day <= lastDay; day++) {
       const points = basePoints - lossPerKm * km - lossPerDay * (daysAgo + day);
       if (points <= 0) break;
-      const reason = reasons[day];
-      if (!reason) {
-        reasons[day] = { kind: 'SIGHTING', points, params: { taxon, km, daysAgo, others: 0 } };
-        strongestPoints[day] = points;
-        continue;
+      const tally = (tallies[day] ??= {
+        points: 0,
+        count: 0,
+        strongest: named,
+        strongestPoints: points,
+        strongestSting: sting,
+        worst: named,
+        worstPoints: points,
+        worstSting: sting,
+      });
+      tally.points += points;
+      tally.count++;
+      if (points > tally.strongestPoints) {
+        tally.strongest = named;
+        tally.strongestPoints = points;
+        tally.strongestSting = sting;
       }
-      reason.points += points;
-      reason.params.others++;
-      if (points > strongestPoints[day]!) {
-        reason.params = { taxon, km, daysAgo, others: reason.params.others };
-        strongestPoints[day] = points;
+      if (sting > tally.worstSting || (sting === tally.worstSting && points > tally.worstPoints)) {
+        tally.worst = named;
+        tally.worstPoints = points;
+        tally.worstSting = sting;
       }
     }
   }
-
-  for (const reason of reasons) reason.points = Math.min(maxPoints, reason.points);
-  return reasons;
+  return tallies.map(reasonOf);
 }

@@ -1,66 +1,79 @@
-import { format } from 'date-fns/format';
-import { ca } from 'date-fns/locale/ca';
-import { de } from 'date-fns/locale/de';
-import { enUS } from 'date-fns/locale/en-US';
-import { es } from 'date-fns/locale/es';
-
+import { CALENDARS } from '../../config/locales/calendar.ts';
 import type { Beach, IsoDate, IsoTime } from '../../config/model.ts';
 import { monthOf } from '../time/calendar.ts';
 import { islandClock, islandDate } from '../time/island-time.ts';
 import type { Words } from './words.ts';
 
-const DATE_LOCALES = { en: enUS, de, es, ca };
-
 export function capitalise(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
+/** Leaves out the parts that have nothing to say. */
+export function joinTexts(parts: readonly (string | false | null | undefined)[], separator = ' '): string {
+  return parts.filter(Boolean).join(separator);
 }
 
 export function formatDecimal(value: number, { t }: Words): string {
   return value.toFixed(1).replace('.', t('format.decimal'));
 }
 
-function formatDate(date: IsoDate, pattern: string, { language }: Words): string {
-  // Noon with no zone is that same calendar day wherever the phone is.
-  return format(new Date(`${date}T12:00:00`), pattern, { locale: DATE_LOCALES[language] });
+export function formatKm(km: number, words: Words): string {
+  return `${formatDecimal(km, words)} km`;
 }
 
-export function formatDay(date: IsoDate, words: Words): string {
-  return formatDate(date, words.t('format.day'), words);
+const COMPASS = ['N', 'NE', 'E', 'SE', 'S', 'SW', 'W', 'NW'] as const;
+
+export function compassPoint(bearingDeg: number): (typeof COMPASS)[number] {
+  return COMPASS.at(Math.round(bearingDeg / 45) % COMPASS.length)!;
 }
 
+const weekdayOf = (date: IsoDate): number => new Date(date).getUTCDay();
+const dayOf = (date: IsoDate): number => Number(date.slice(8));
+
+/** "Mon 10 Aug" */
+export function formatDay(date: IsoDate, { language }: Words): string {
+  const { shortDay, shortWeekdays, shortMonths } = CALENDARS[language];
+  return shortDay(shortWeekdays[weekdayOf(date)]!, dayOf(date), shortMonths[monthOf(date) - 1]!);
+}
+
+/** "Monday 10 August" */
 export function formatSpokenDay(date: IsoDate, words: Words): string {
-  return words.t('format.spokenDay', {
-    weekday: formatDate(date, 'EEEE', words),
-    day: formatDate(date, 'd', words),
-    month: formatMonth(monthOf(date), words),
-  });
+  const { longDay, weekdays } = CALENDARS[words.language];
+  return longDay(weekdays[weekdayOf(date)]!, dayOf(date), formatMonth(monthOf(date), words));
 }
 
-function monthName(month: number, words: Words): string {
-  return formatDate(`2000-${String(month).padStart(2, '0')}-15`, 'LLLL', words);
+export function formatWeekday(date: IsoDate, { language }: Words, width: 'EEE' | 'EEEE' = 'EEE'): string {
+  return capitalise(CALENDARS[language][width === 'EEE' ? 'shortWeekdays' : 'weekdays'][weekdayOf(date)]!);
 }
 
 /** The form used within a sentence, which in Catalan carries its preposition: "de maig", "d'agost". */
-export function formatMonth(month: number, words: Words): string {
-  const name = monthName(month, words);
-  return words.t(`format.month.${/^[aeiou]/i.test(name) ? 'vowel' : 'consonant'}`, { name });
+export function formatMonth(month: number, { language }: Words): string {
+  const { inSentence, months } = CALENDARS[language];
+  return inSentence(months[month - 1]!);
 }
 
 export function formatMonthRange(months: readonly number[], words: Words): string {
   return words.t('format.monthRange', {
     from: formatMonth(months[0]!, words),
-    to: monthName(months.at(-1)!, words),
+    to: CALENDARS[words.language].months[months.at(-1)! - 1]!,
   });
 }
 
-/** In island time, with the day when it is not today. */
+/** In island time, with its date: for a text that may be read on another day. */
+export function formatDatedMoment(moment: IsoTime, words: Words): string {
+  const instant = new Date(moment);
+  return words.t('format.timeOnDay', {
+    day: formatDay(islandDate(instant), words),
+    time: islandClock(instant),
+  });
+}
+
+/** In island time, always with its day: "today, 09:40". */
 export function formatMoment(moment: IsoTime, now: Date, words: Words): string {
   const instant = new Date(moment);
-  const date = islandDate(instant);
-  const time = islandClock(instant);
-  return date === islandDate(now)
-    ? words.t('format.timeToday', { time })
-    : words.t('format.timeOnDay', { day: formatDay(date, words), time });
+  return islandDate(instant) === islandDate(now)
+    ? words.t('format.timeToday', { time: islandClock(instant) })
+    : formatDatedMoment(moment, words);
 }
 
 /** Minutes matter only while a report can still set the level. */
@@ -82,6 +95,16 @@ export function beachPlace(beach: Beach, { t }: Words): string {
   return `${t(`coast.${beach.coast}`)} · ${beach.municipality}`;
 }
 
-export function formatWeekday(date: IsoDate, words: Words, width: 'EEE' | 'EEEE' = 'EEE'): string {
-  return capitalise(formatDate(date, width, words));
+export function formatLength(metres: number, words: Words): string {
+  return metres < 1000 ? `${Math.round(metres)} m` : formatKm(metres / 1000, words);
+}
+
+/** "East coast · faces east · sand, 1.8 km" */
+export function beachFacts({ coast, facingDeg, surface, lengthM }: Beach, words: Words): string {
+  const { t } = words;
+  const ground = [surface && t(`surface.${surface}`), lengthM !== undefined && formatLength(lengthM, words)];
+  return joinTexts(
+    [t(`coast.${coast}`), t(`faces.${compassPoint(facingDeg)}`), joinTexts(ground, ', ')],
+    ' · ',
+  );
 }

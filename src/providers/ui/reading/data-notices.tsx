@@ -10,50 +10,41 @@ import { TextLink } from '../base/text-link';
 import { useWords } from '../base/use-words';
 import { OPEN_METEO_URL } from '@/config/credits';
 import type { IsoTime } from '@/config/model';
-import { caveatText, type DataStatus, gapText } from '@/utils/reading/data-status';
+import { type DataStatus, gapText, sampleText } from '@/utils/reading/data-status';
 import { formatMoment } from '@/utils/text/format';
 
 export function SampleNotice({ status }: { status: DataStatus }): ReactNode {
-  const { t } = useWords();
-  return (
-    status.sample && <Notice icon="alert-circle" title={`${t('data.sample')} · ${t('data.sampleDetail')}`} />
-  );
+  const text = sampleText(status, useWords());
+  return text && <Notice icon="alert-circle" title={text} />;
 }
 
-interface Props {
+interface GapProps {
   status: DataStatus;
-  /** Of the forecast behind the readings shown; null when none of them has one. */
-  datedAt: IsoTime | null;
-  /** Of a row that is too old to use, if there is one. */
+  /** Of a row that cannot be used, if there is one. */
   unusedAt?: IsoTime | null;
   refresh: Refresh;
 }
 
-/** Says what is missing or old in the readings beside it, and offers to try again. */
-export function DataNotice({ status, datedAt, unusedAt = null, refresh }: Props): ReactNode {
+/** Says why the day in view has no forecast, and offers to try again. */
+export function GapNotice({ status, unusedAt = null, refresh }: GapProps): ReactNode {
   const words = useWords();
-  const { t } = words;
+  return (
+    <Notice icon="cloud-off" title={gapText(unusedAt, status, words)}>
+      <Button
+        icon="refresh-cw"
+        label={words.t('data.retry')}
+        disabled={refresh.refreshing}
+        onPress={refresh.onRefresh}
+      />
+    </Notice>
+  );
+}
 
-  if (!datedAt) {
-    const text = gapText(unusedAt, status, words);
-    if (status.loading) return <Notice icon="loader" text={text} />;
-    return (
-      <Notice icon="cloud-off" title={text} text={caveatText({ ...status, sightings: 'checked' }, words)}>
-        <Button
-          icon="refresh-cw"
-          label={t('data.retry')}
-          disabled={refresh.refreshing}
-          onPress={refresh.onRefresh}
-        />
-      </Notice>
-    );
-  }
-
-  const saved = status.unreachable
-    ? t('data.saved', { when: formatMoment(datedAt, status.now, words) })
-    : undefined;
-  const caveat = caveatText(status, words);
-  return (saved || caveat) && <Notice icon={saved ? 'cloud-off' : 'info'} title={saved} text={caveat} />;
+export function SavedNotice({ datedAt, now }: { datedAt: IsoTime; now: Date }): ReactNode {
+  const words = useWords();
+  return (
+    <Notice icon="cloud-off" title={words.t('data.saved', { when: formatMoment(datedAt, now, words) })} />
+  );
 }
 
 export function ForecastFooter(): ReactNode {

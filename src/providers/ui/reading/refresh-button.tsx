@@ -1,11 +1,19 @@
 import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 
-import { IconButton } from '../base/button';
+import { Icon } from '../base/icon';
 import type { Refresh } from '../base/screen';
+import { Touchable } from '../base/touchable';
 import { useWords } from '../base/use-words';
 
 /** For those who cannot pull to refresh: a browser, a screen reader, the map. */
-export function RefreshButton({ refreshing, onRefresh }: Refresh): ReactNode {
+export function RefreshButton({ refreshing, onRefresh, color }: Refresh & { color?: string }): ReactNode {
   const { t } = useWords();
-  return <IconButton icon="refresh-cw" label={t('data.refresh')} disabled={refreshing} onPress={onRefresh} />;
+  return (
+    <Touchable aria-label={t('data.refresh')} disabled={refreshing} onPress={onRefresh} style={styles.button}>
+      <Icon name="refresh-cw" color={color} />
+    </Touchable>
+  );
 }
+
+const styles = StyleSheet.create({ button: { alignItems: 'center', justifyContent: 'center' } });

@@ -1,0 +1,54 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { layout } from '../base/layout';
+import { Text } from '../base/text';
+import { useWords } from '../base/use-words';
+import { SeenMark } from '../level/seen-mark';
+import { ReportIcon } from '../reports/report-icon';
+import type { Reading, ReasonParams, SeenNearby } from '@/config/model';
+import { pastDayText } from '@/utils/reading/past-day';
+import { seenText } from '@/utils/reading/seen-text';
+import { reportedText } from '@/utils/reading/sentences';
+
+/** The reports that set today's level. */
+export function ReportedHere({ report }: { report: ReasonParams['REPORT'] }): ReactNode {
+  const words = useWords();
+  return (
+    <View style={layout.topRow}>
+      <ReportIcon type={report.type} />
+      <Text bold style={layout.fill}>
+        {reportedText(report, words)}
+      </Text>
+    </View>
+  );
+}
+
+interface NearbyProps {
+  seen: SeenNearby;
+  /** The reading that it stands beside, and which of the four days that is. */
+  reading: Reading;
+  day: number;
+}
+
+export function ReportedNearby({ seen, reading: { beachId, date }, day }: NearbyProps): ReactNode {
+  const words = useWords();
+  return (
+    <View testID="seen-nearby" accessible style={layout.topRow}>
+      <View style={styles.mark}>
+        <SeenMark size={22} />
+      </View>
+      <View style={layout.fill}>
+        <Text variant="small" bold>
+          {seenText(seen, beachId, pastDayText(seen.daysAgo, { date, day }, words), words)}
+        </Text>
+        <Text variant="small" muted>
+          {words.t('seen.unverified')}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+// As wide as a report's icon, so that the two texts line up.
+const styles = StyleSheet.create({ mark: { width: 28, alignItems: 'center' } });
