@@ -12,7 +12,7 @@ Options, each of which wins over its environment variable:
   --port <number>    PORT      Default ${DEFAULT_PORTS.live}, or ${DEFAULT_PORTS.demo} for the demo; 0 picks a free one
   --host <address>   HOST      Default 127.0.0.1; 0.0.0.0 lets other machines in
   --data-dir <path>  DATA_DIR  Where the database goes; default ./data
-  --demo             Use sample weather and sightings, in a database of their own; needs no network
+  --demo             Use sample weather, sightings and marks, and a separate database; needs no network
   --api-only         Leave out the web app
   -v, --version      Print the version
   -h, --help         Print this text
@@ -21,6 +21,7 @@ Further environment variables:
   WIND_URL, WAVES_URL, SIGHTINGS_URL  The providers' full endpoint URLs
   OPEN_METEO_API_KEY                  A paid Open-Meteo key; the free tier is non-commercial
   CONTACT                             An email address or URL that the providers can reach you at
+  TRUST_PROXY                         Public addresses or ranges of your proxies, with commas between
   PROVIDER_TIMEOUT_SECONDS            Default 20`;
 
 const OPTIONS = {

@@ -9,7 +9,7 @@ import { type Clock, type Log, messageOf, StartError } from './context.ts';
 import { createService, type Service } from './service.ts';
 import type { Settings } from './settings.ts';
 import { startStandIns } from './stand-ins/providers.ts';
-import { sampleSightings, sampleWeather } from './stand-ins/sample-data.ts';
+import { sampleMarks, sampleSightings, sampleWeather } from './stand-ins/sample-data.ts';
 
 // Asking the clock what is due, unlike one long timer, stays right when the machine has been asleep.
 const CHECK_EVERY_MS = SECOND_MS;
@@ -53,12 +53,22 @@ export async function serve({ settings, demo, webDir, now, log, stopped }: Serve
   }
 
   const databaseFile = join(settings.dataDir, demo ? 'demo.sqlite' : 'live.sqlite');
-  const service = createService({ databaseFile, providers, webDir, sample: demo, now, log });
+  const service = createService({
+    databaseFile,
+    providers,
+    trustProxy: settings.trustProxy,
+    webDir,
+    sample: demo,
+    sampleMarks: demo ? sampleMarks : undefined,
+    now,
+    log,
+  });
   cleanUp.defer(service.close);
   log(`Keeping data in ${databaseFile}`);
-  service.sweep();
 
-  const { forecaster } = service;
+  const { forecaster, sweeper } = service;
+  // Not awaited: after a long stop there may be minutes of erasing to do.
+  void sweeper.sweep();
   const firstFetch = forecaster.refresh().then(() => {
     const { wind, waves } = forecaster.sources;
     if (!stopped.aborted && !(wind.state.fetchedAt && waves.state.fetchedAt)) log(NO_FORECAST_HINT);
@@ -70,7 +80,8 @@ export async function serve({ settings, demo, webDir, now, log, stopped }: Serve
 
   const timers = [
     setInterval(() => forecaster.refresh(), CHECK_EVERY_MS),
-    setInterval(service.sweep, SWEEP_EVERY_MS),
+    setInterval(() => sweeper.noticeOutsideChanges(), CHECK_EVERY_MS),
+    setInterval(() => sweeper.sweep(), SWEEP_EVERY_MS),
   ];
   await stopping;
   timers.forEach(clearInterval);

@@ -1,22 +1,33 @@
 import Fastify, { type FastifyInstance } from 'fastify';
 
-import { SECOND_MS } from '../src/config/durations.ts';
-import { type Clock, type Log, messageOf } from './context.ts';
+import type { IsoDate, Mark } from '../src/config/model.ts';
+import type { Clock, Log } from './context.ts';
+import { DatabaseHealth } from './database-health.ts';
 import { openDatabase } from './database.ts';
 import { Forecaster } from './forecast/forecaster.ts';
+import { setCommonHeaders } from './http/common-headers.ts';
+import { LimitedResponse, limitConnections } from './http/connections.ts';
 import { errorHandler, MAX_BODY_BYTES, NOT_FOUND, refuse } from './http/errors.ts';
-import { addForecastRoutes } from './http/forecast-routes.ts';
+import { addHealthRoute } from './http/health-route.ts';
+import { addIslandRoutes } from './http/island-routes.ts';
 import { addReportRoutes } from './http/report-routes.ts';
-import { webRoutes } from './http/web-routes.ts';
+import { appPageOrUrl, webRoutes } from './http/web-routes.ts';
+import { Pacer } from './pacer.ts';
+import { Intake } from './reports/intake.ts';
 import { ReportStore } from './reports/report-store.ts';
+import { Sweeper } from './reports/sweeper.ts';
 import type { ProviderSettings } from './settings.ts';
 
 export interface ServiceOptions {
   databaseFile: string;
   providers: ProviderSettings;
+  /** Proxies that may name the sender, besides loopback and private addresses. */
+  trustProxy?: readonly string[];
   /** The web build. Without it, only the API is served. */
   webDir?: string;
   sample: boolean;
+  /** Served beside the stored marks, and never stored. */
+  sampleMarks?: (today: IsoDate) => readonly Mark[];
   now: Clock;
   log: Log;
 }
@@ -24,7 +35,7 @@ export interface ServiceOptions {
 export interface Service {
   app: FastifyInstance;
   forecaster: Forecaster;
-  sweep: () => void;
+  sweeper: Sweeper;
   close: () => Promise<void>;
 }
 
@@ -32,37 +43,51 @@ export interface Service {
 export function createService(options: ServiceOptions): Service {
   const { now, log, webDir } = options;
   const database = openDatabase(options.databaseFile);
+  const storage = {
+    database,
+    reports: new ReportStore(database),
+    pacer: new Pacer(),
+    databaseHealth: new DatabaseHealth(),
+    now,
+    log,
+  };
   const forecaster = new Forecaster(database, options.providers, now, log);
-  const reports = new ReportStore(database);
+  const sweeper = new Sweeper(storage);
+  const context = { ...options, ...storage, forecaster, intake: new Intake(storage) };
 
-  const onError = errorHandler(log);
+  const onError = errorHandler(log, storage.databaseHealth);
   const app = Fastify({
     // Fastify's own log would hold addresses and beach paths.
     logger: false,
     bodyLimit: MAX_BODY_BYTES,
-    requestTimeout: 30 * SECOND_MS,
     forceCloseConnections: true,
-    frameworkErrors: onError,
+    // A malformed address is refused before any hook runs.
+    frameworkErrors(error, request, reply) {
+      setCommonHeaders(reply, now());
+      onError(error, request, reply);
+    },
+    http: { ServerResponse: LimitedResponse },
+    rewriteUrl: webDir ? appPageOrUrl : undefined,
+  });
+  limitConnections(app.server);
+  app.addHook('onRequest', (_request, reply, done) => {
+    setCommonHeaders(reply, now());
+    done();
   });
   app.removeContentTypeParser('text/plain');
   app.setErrorHandler(onError);
-  addForecastRoutes(app, forecaster, options);
-  addReportRoutes(app, reports, options);
+  addIslandRoutes(app, context);
+  addReportRoutes(app, context);
+  addHealthRoute(app, context);
   if (webDir) app.register(webRoutes, { webDir });
   else app.setNotFoundHandler((_request, reply) => refuse(reply, NOT_FOUND));
 
   return {
     app,
     forecaster,
-    sweep() {
-      try {
-        reports.sweep(now());
-      } catch (error) {
-        log(`Could not erase old reports from the database: ${messageOf(error)}.`);
-      }
-    },
+    sweeper,
     async close() {
-      await Promise.all([app.close(), forecaster.stop()]);
+      await Promise.all([app.close(), forecaster.stop(), sweeper.stop()]);
       database.close();
     },
   };

@@ -5,6 +5,7 @@ import * as v from 'valibot';
 import { SECOND_MS } from '../src/config/durations.ts';
 import type { Source } from '../src/config/model.ts';
 import { StartError } from './context.ts';
+import { isAddressRange } from './http/sender.ts';
 
 /** Browsers keep storage per port, so the demo's own port keeps sample data out of the live app's cache. */
 export const DEFAULT_PORTS = { live: 8080, demo: 8090 } as const;
@@ -21,6 +22,7 @@ export interface Settings {
   host: string;
   port: number;
   dataDir: string;
+  trustProxy: string[];
   providers: ProviderSettings;
 }
 
@@ -60,6 +62,11 @@ const EnvironmentSchema = v.object({
     ),
     'data',
   ),
+  TRUST_PROXY: v.pipe(
+    v.optional(v.string(), ''),
+    v.transform((text): string[] => text.match(/[^\s,]+/g) ?? []),
+    v.everyItem(isAddressRange, 'must list IP addresses or ranges, such as 203.0.113.7,2001:db8::/32'),
+  ),
   WIND_URL: v.optional(endpoint),
   WAVES_URL: v.optional(endpoint),
   SIGHTINGS_URL: v.optional(endpoint, 'https://api.inaturalist.org/v2/observations'),
@@ -82,6 +89,7 @@ export function readSettings(environment: Record<string, string | undefined>, de
     host: values.HOST,
     port: values.PORT ?? DEFAULT_PORTS[demo ? 'demo' : 'live'],
     dataDir: values.DATA_DIR,
+    trustProxy: values.TRUST_PROXY,
     providers: {
       urls: {
         wind: values.WIND_URL ?? `https://${hostPrefix}api.open-meteo.com/v1/forecast`,

@@ -1,6 +1,6 @@
 import type { ForecastReply } from '../../src/api/contract.ts';
 import { CELLS } from '../../src/config/cells.ts';
-import { HOUR_MS, MINUTE_MS } from '../../src/config/durations.ts';
+import { MINUTE_MS } from '../../src/config/durations.ts';
 import {
   type ForecastDay,
   type IsoTime,
@@ -15,8 +15,7 @@ import { islandDate } from '../../src/utils/time/island-time.ts';
 import { inSightingWindow } from '../sources/inaturalist.ts';
 import type { Sources } from './forecaster.ts';
 
-export interface Health {
-  status: 'ok' | 'degraded';
+export interface ForecastHealth {
   sources: Record<
     Source,
     SourceStatus & { ageMinutes: number | null; lastError: string | null; nextAttemptAt: IsoTime }
@@ -56,17 +55,16 @@ export function forecastReply(sources: Sources, sample: boolean, now: Date): For
   };
 }
 
-/** Time alone changes the reply when a source turns stale, and at island midnight, which is on the hour. */
-export function forecastExpiryMs(sources: Sources, now: Date): number {
-  const nextHourMs = (Math.floor(now.getTime() / HOUR_MS) + 1) * HOUR_MS;
+/** When the next source turns stale by time alone. */
+export function nextStaleMs(sources: Sources, now: Date): number {
   const staleAtMs = SOURCES.flatMap((source) => {
     const { fetchedAt, stale } = sources[source].status(now);
     return fetchedAt && !stale ? Date.parse(fetchedAt) + FORECAST_RULES.staleAfterMs + 1 : [];
   });
-  return Math.min(nextHourMs, ...staleAtMs);
+  return Math.min(...staleAtMs);
 }
 
-export function health(sources: Sources, now: Date): Health {
+export function forecastHealth(sources: Sources, now: Date): ForecastHealth {
   const lastDate = addDays(islandDate(now), FORECAST_RULES.daysAhead);
   const usable = Map.groupBy(
     completeDays(sources, now).filter(
@@ -86,6 +84,5 @@ export function health(sources: Sources, now: Date): Health {
       nextAttemptAt: new Date(Math.max(nextAttemptMs, now.getTime())).toISOString(),
     };
   });
-  const degraded = cellsWithoutData.length > 0 || SOURCES.some((source) => statuses[source].stale);
-  return { status: degraded ? 'degraded' : 'ok', sources: statuses, cellsWithoutData };
+  return { sources: statuses, cellsWithoutData };
 }

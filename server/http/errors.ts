@@ -1,6 +1,7 @@
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 
 import type { Log } from '../context.ts';
+import type { DatabaseHealth } from '../database-health.ts';
 import { isDatabaseError } from '../database.ts';
 
 export const MAX_BODY_BYTES = 1024;
@@ -25,12 +26,14 @@ export function refuse(reply: FastifyReply, [status, error, message]: Refusal): 
 
 export function errorHandler(
   log: Log,
+  databaseHealth: DatabaseHealth,
 ): (error: FastifyError, request: FastifyRequest, reply: FastifyReply) => void {
   return (error, _request, reply) => {
     const status = error.statusCode ?? 500;
     if (status < 500) {
       refuse(reply, FASTIFY_REFUSALS[error.code] ?? [status, ...BAD_REQUEST]);
     } else if (isDatabaseError(error)) {
+      databaseHealth.failed(error);
       log(`The database refused a request: ${error.message}.`);
       refuse(reply, [503, 'storage_unavailable', `The database cannot be used: ${error.message}.`]);
     } else {

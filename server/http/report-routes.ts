@@ -2,25 +2,31 @@ import type { FastifyInstance } from 'fastify';
 import * as v from 'valibot';
 
 import { DELETE_SECRET_HEADER, type NewReport, NewReportSchema } from '../../src/api/contract.ts';
-import { BEACH_BY_ID } from '../../src/config/beaches.ts';
+import { BEACH_BY_ID, currentBeachId } from '../../src/config/beaches.ts';
 import { HOUR_MS, MINUTE_MS } from '../../src/config/durations.ts';
 import { REPORT_TYPES } from '../../src/config/model.ts';
 import { REPORT_RULES } from '../../src/config/rules.ts';
 import type { Clock } from '../context.ts';
+import type { Pacer } from '../pacer.ts';
+import type { Intake, Limit } from '../reports/intake.ts';
 import type { ReportStore, UndoResult } from '../reports/report-store.ts';
 import { type Refusal, refuse } from './errors.ts';
-import { sharedReply } from './shared-reply.ts';
+import { senderFinder } from './sender.ts';
 
 const KEPT_HOURS = REPORT_RULES.keptForMs / HOUR_MS;
 
 const UNKNOWN_BEACH: Refusal = [404, 'unknown_beach', 'No beach has this id.'];
-const LIMITED: Refusal = [429, 'too_many_reports', 'This beach has had too many reports. Try again later.'];
 const BAD_SINCE: Refusal = [400, 'invalid_since', `since must be from 1h to ${KEPT_HOURS}h.`];
+
+const LIMIT_REFUSALS: Record<Limit, Refusal> = {
+  beachLimit: [429, 'too_many_reports', 'This beach has had too many reports. Try again later.'],
+  senderLimit: [429, 'too_many_reports', 'Too many reports have come from this network. Try again later.'],
+};
 
 const UNDO_REFUSALS: Record<Exclude<UndoResult, 'undone'>, Refusal> = {
   unknown: [404, 'unknown_report', 'No report has this id.'],
   'wrong-secret': [403, 'wrong_secret', `The ${DELETE_SECRET_HEADER} header is missing or wrong.`],
-  'too-late': [410, 'too_late', 'The time to undo this report is over.'],
+  'too-late': [410, 'too_late', 'This report can no longer be undone.'],
 };
 
 const FIELD_RULES: Record<keyof NewReport, string> = {
@@ -50,21 +56,17 @@ const SinceSchema = v.object({
 
 type ById = { Params: { id: string } };
 
-export function addReportRoutes(
-  app: FastifyInstance,
-  reports: ReportStore,
-  { now, sample }: { now: Clock; sample: boolean },
-): void {
-  const build = (at: Date) => {
-    const body = reports.active(at);
-    const oldest = body.at(-1);
-    return {
-      body,
-      expiresMs: oldest ? Date.parse(oldest.createdAt) + REPORT_RULES.countsForMs + 1 : Infinity,
-    };
-  };
-  const cdnMaxAgeMs = REPORT_RULES.feedCachedForMs;
-  app.get('/reports/active', sharedReply({ now, sample, source: reports, build, cdnMaxAgeMs }));
+interface ReportContext {
+  reports: ReportStore;
+  intake: Intake;
+  pacer: Pacer;
+  trustProxy?: readonly string[];
+  now: Clock;
+}
+
+export function addReportRoutes(app: FastifyInstance, context: ReportContext): void {
+  const { reports, intake, pacer, trustProxy = [], now } = context;
+  const senderOf = senderFinder(trustProxy);
 
   app.get<ById>('/beaches/:id/reports', (request, reply) => {
     if (!BEACH_BY_ID.has(request.params.id)) return refuse(reply, UNKNOWN_BEACH);
@@ -74,20 +76,22 @@ export function addReportRoutes(
     return reply.header('cache-control', 'no-store').send(latest);
   });
 
-  app.post('/reports', (request, reply) => {
+  app.post('/reports', async (request, reply) => {
     const body = v.safeParse(NewReportSchema, request.body, { abortEarly: true });
     if (!body.success) return refuse(reply, [400, 'invalid_report', explain(body.issues[0])]);
-    if (!BEACH_BY_ID.has(body.output.beachId)) return refuse(reply, UNKNOWN_BEACH);
-    const report = reports.add(body.output, now());
-    return report ? reply.code(201).send(report) : refuse(reply, LIMITED);
+    // A report may have waited in a phone's queue under an id that has since been retired.
+    const beachId = currentBeachId(body.output.beachId);
+    if (!BEACH_BY_ID.has(beachId)) return refuse(reply, UNKNOWN_BEACH);
+    const result = await intake.take({ ...body.output, beachId }, senderOf(request.raw));
+    return typeof result === 'string' ? refuse(reply, LIMIT_REFUSALS[result]) : reply.code(201).send(result);
   });
 
-  app.delete<ById>('/reports/:id', (request, reply) => {
+  app.delete<ById>('/reports/:id', async (request, reply) => {
     const { id } = request.params;
     const secret = request.headers[DELETE_SECRET_HEADER.toLowerCase()];
     if (!v.is(NewReportSchema.entries.id, id)) return refuse(reply, UNDO_REFUSALS.unknown);
     if (!secret) return refuse(reply, UNDO_REFUSALS['wrong-secret']);
-    const result = reports.undo(id, String(secret), now());
+    const result = await pacer.write(() => reports.undo(id, String(secret), now()));
     return result === 'undone' ? reply.code(204).send() : refuse(reply, UNDO_REFUSALS[result]);
   });
 }

@@ -6,24 +6,35 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 
 import { SECOND_MS } from '../../src/config/durations.ts';
 import type { Clock } from '../context.ts';
+import type { Pacer } from '../pacer.ts';
 
 const ENCODINGS = ['gzip'];
 
-export interface SharedReplyOptions {
+export interface SharedReplyContext {
   now: Clock;
+  pacer: Pacer;
+  sample: boolean;
+}
+
+export interface Built {
+  body: unknown;
+  expiresMs: number;
+}
+
+interface SharedReplyOptions {
   /** The reply is built again when this one's revision changes, or at `expiresMs`. */
   source: { readonly revision: number };
-  build: (now: Date) => { body: unknown; expiresMs: number };
+  build: (now: Date) => Built;
   /** How long a CDN may answer by itself. Browsers and phones always ask, and mostly get a 304. */
   cdnMaxAgeMs: number;
-  sample: boolean;
 }
 
 /** A handler for a reply that is the same for everyone, serialised and compressed once per change. */
 export function sharedReply(
+  context: SharedReplyContext,
   options: SharedReplyOptions,
 ): (request: FastifyRequest, reply: FastifyReply) => void {
-  const cacheControl = options.sample
+  const cacheControl = context.sample
     ? 'private, no-cache'
     : `public, max-age=0, s-maxage=${options.cdnMaxAgeMs / SECOND_MS}, must-revalidate`;
 
@@ -56,13 +67,13 @@ export function sharedReply(
   let cached: ReturnType<typeof encode> | undefined;
 
   return (request, reply) => {
-    const now = options.now();
+    const now = context.now();
     const nowMs = now.getTime();
     if (cached?.revision !== options.source.revision || nowMs >= cached.expiresMs || nowMs < cached.builtMs) {
-      cached = encode(now);
+      cached = context.pacer.timed(() => encode(now));
     }
 
-    // These two routes carry nearly all the traffic, and their bytes need nothing more from Fastify.
+    // These routes carry nearly all the traffic, and their bytes need nothing more from Fastify.
     const response = reply.hijack().raw;
     if (request.headers['if-none-match']?.includes(cached.tag)) {
       response.writeHead(304, cached.unchangedHeaders).end();

@@ -1,3 +1,5 @@
+import type { IncomingMessage } from 'node:http';
+
 import helmet from '@fastify/helmet';
 import serveStatic from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
@@ -9,9 +11,24 @@ export const API_PATH = /^\/(forecast|health|reports|beaches)([/?]|$)/;
 /** Expo puts a content hash in the name of every script and asset. */
 const HASHED_FILE = /[.-][0-9a-f]{32}[.@]/;
 
-/** A missing script or a mistyped API call must fail, where any other path is the app's to route. */
-function isAppRoute(url: string): boolean {
-  return !API_PATH.test(url) && !/^\/(_expo|assets)\/|^[^?]*\.\w+(\?|$)/.test(url);
+/** Every file and API call has such a path, and neither the router nor the file server refuses one. */
+const PLAIN_PATH = /^(\/[\w@+[\]()-][\w@+[\]().-]{0,99})+$/;
+
+const isRead = ({ method }: IncomingMessage): boolean => method === 'GET' || method === 'HEAD';
+
+function isNavigation(request: IncomingMessage): boolean {
+  return isRead(request) && (request.headers.accept?.includes('text/html') ?? false);
+}
+
+/**
+ * Sends the app's own paths to its page before Fastify decodes them, since the app has the not-found screen.
+ * A missing script or a mistyped API call must still fail.
+ */
+export function appPageOrUrl(request: IncomingMessage): string {
+  const { url = '/' } = request;
+  const [path = ''] = url.split('?', 1);
+  const isAppRoute = !API_PATH.test(path) && !/^\/(_expo|assets)\/|\./.test(path);
+  return (isRead(request) && isAppRoute) || (isNavigation(request) && !PLAIN_PATH.test(path)) ? '/' : url;
 }
 
 /** A plugin of its own, so that the headers meant for pages do not weigh on every API reply. */
@@ -52,8 +69,6 @@ export async function webRoutes(app: FastifyInstance, { webDir }: { webDir: stri
   });
 
   app.setNotFoundHandler((request, reply) =>
-    ['GET', 'HEAD'].includes(request.method) && isAppRoute(request.url)
-      ? reply.sendFile('index.html')
-      : refuse(reply, NOT_FOUND),
+    isNavigation(request.raw) ? reply.code(404).sendFile('index.html') : refuse(reply, NOT_FOUND),
   );
 }

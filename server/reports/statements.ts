@@ -1,43 +1,49 @@
-import type { DatabaseSync, StatementSync } from 'node:sqlite';
-
-import type { Report, ReportType } from '../../src/config/model.ts';
+import { HOUR_MS } from '../../src/config/durations.ts';
+import type { Report, ReportKind, ReportType } from '../../src/config/model.ts';
 import { REPORT_RULES } from '../../src/config/rules.ts';
+import { isKind } from './kinds.ts';
 
-const IS_WARNING = `type IN (${REPORT_RULES.warningTypes.map((type) => `'${type}'`).join()})`;
+const LONGEST_DAY_MS = 25 * HOUR_MS;
 
 // Reports made in the same millisecond keep the order in which they arrived.
-const newestAtBeach = (condition: string, limit: number): string =>
-  `SELECT id, beach_id, type, created_ms FROM reports
-   WHERE beach_id = ? AND created_ms >= ? AND ${condition}
-   ORDER BY created_ms DESC, rowid DESC LIMIT ${limit}`;
+const NEWEST_FIRST = 'ORDER BY created_ms DESC, rowid DESC';
+const SHOWN = 'SELECT id, beach_id, type, created_ms FROM reports';
+const AT_BEACH_OF_TYPES = 'beach_id = :beachId AND type IN (SELECT value FROM json_each(:types))';
 
-const SQL = {
+const newestAtEachBeach = (kind: ReportKind): string =>
+  `SELECT reports.rowid FROM json_each(:beachIds) AS beach CROSS JOIN reports WHERE reports.rowid IN (
+     SELECT rowid FROM reports WHERE beach_id = beach.value AND created_ms >= :sinceMs AND ${isKind(kind)}
+     ${NEWEST_FIRST} LIMIT ${REPORT_RULES.fedPerKind})`;
+
+export const REPORT_SQL = {
   find: 'SELECT * FROM reports WHERE id = ?',
   insert: 'INSERT INTO reports VALUES (?, ?, ?, ?, ?, ?)',
   remove: 'DELETE FROM reports WHERE id = ?',
-  latest: newestAtBeach('TRUE', REPORT_RULES.listedPerBeach),
-  newestWarning: newestAtBeach(IS_WARNING, 1),
-  newestAllClears: newestAtBeach(`type = 'NO_JELLYFISH'`, REPORT_RULES.allClearsToLower),
+  latest: `${SHOWN} WHERE beach_id = ? AND created_ms >= ? ${NEWEST_FIRST} LIMIT ${REPORT_RULES.listedPerBeach}`,
+  active: `${SHOWN} WHERE rowid IN (
+    ${newestAtEachBeach('redFlag')} UNION ALL
+    ${newestAtEachBeach('jellyfish')} UNION ALL
+    ${newestAtEachBeach('allClear')}) ${NEWEST_FIRST}`,
   // The bound on created_ms only lets the index skip the beach's older reports.
   budgetUsed: `SELECT count(*) AS used FROM reports
-    WHERE beach_id = :beachId AND received_ms > :sinceMs AND (${IS_WARNING}) = :warning
+    WHERE ${AT_BEACH_OF_TYPES} AND received_ms > :sinceMs AND received_ms <= :nowMs
       AND created_ms > :sinceMs - ${REPORT_RULES.queuedForMs}`,
+  makeFinal: `UPDATE reports SET created_ms = max(created_ms, :createdMs), delete_secret_hash = NULL
+    WHERE rowid = (SELECT rowid FROM reports WHERE ${AT_BEACH_OF_TYPES} ${NEWEST_FIRST} LIMIT 1) RETURNING id`,
   isWithdrawn: 'SELECT 1 FROM withdrawn WHERE id = ?',
   withdraw: 'INSERT INTO withdrawn VALUES (?, ?, ?)',
   trimWithdrawn: `DELETE FROM withdrawn WHERE rowid IN (
     SELECT rowid FROM withdrawn WHERE was_stored = ? ORDER BY withdrawn_ms DESC, rowid DESC LIMIT -1 OFFSET ?)`,
-  eraseHashes: `UPDATE reports SET delete_secret_hash = NULL
-    WHERE delete_secret_hash IS NOT NULL AND received_ms < ?`,
-  deleteOld: 'DELETE FROM reports WHERE created_ms < ?',
-  forgetWithdrawn: 'DELETE FROM withdrawn WHERE withdrawn_ms < ?',
+  markReport: `INSERT OR IGNORE INTO marks
+    SELECT beach_id, island_date(created_ms) FROM reports WHERE id = ? AND ${isKind('jellyfish')}`,
+  unmarkUnlessSupported: `DELETE FROM marks
+    WHERE beach_id = :beachId AND date = island_date(:createdMs) AND NOT EXISTS (
+      SELECT 1 FROM reports WHERE beach_id = :beachId AND ${isKind('jellyfish')}
+        AND created_ms BETWEEN :createdMs - ${LONGEST_DAY_MS} AND :createdMs + ${LONGEST_DAY_MS}
+        AND island_date(created_ms) = marks.date)`,
+  marks: 'SELECT beach_id, date FROM marks WHERE date BETWEEN ? AND ? ORDER BY beach_id, date',
+  dataVersion: 'PRAGMA data_version',
 };
-
-export type Statements = Record<keyof typeof SQL, StatementSync>;
-
-export function prepareStatements(database: DatabaseSync): Statements {
-  const prepared = Object.entries(SQL).map(([name, sql]) => [name, database.prepare(sql)]);
-  return Object.fromEntries(prepared) as Statements;
-}
 
 export function toReport(row: Record<string, unknown>): Report {
   return {

@@ -2,7 +2,7 @@ import { HOUR_MS } from '../../src/config/durations.ts';
 import { newReport } from '../support/api-client.ts';
 import { scenario } from '../support/scenario.ts';
 
-const SHARED = ['/forecast', '/reports/active'];
+const SHARED = ['/forecast', '/reports/active', '/reports/recent'];
 
 async function revalidator(api, path) {
   const headers = { 'if-none-match': (await api.call('GET', path)).headers.get('etag') };
@@ -38,9 +38,20 @@ test('the feed gets 304 until a report that counts arrives', async () => {
   expect(await status()).toBe(200);
 });
 
+test('the marks get 304 until there is a new one', async () => {
+  const { api } = await scenario();
+  await api.post(newReport());
+  const status = await revalidator(api, '/reports/recent');
+  await api.post(newReport());
+  expect(await status()).toBe(304);
+  await api.post(newReport({ beachId: 'cala-bona' }));
+  expect(await status()).toBe(200);
+});
+
 test.each([
   ['/forecast', 'public, max-age=0, s-maxage=60, must-revalidate'],
   ['/reports/active', 'public, max-age=0, s-maxage=30, must-revalidate'],
+  ['/reports/recent', 'public, max-age=0, s-maxage=30, must-revalidate'],
   ['/beaches/es-trenc/reports', 'no-store'],
   ['/health', 'no-store'],
 ])('a device never answers %s from its own cache', async (path, cacheControl) => {

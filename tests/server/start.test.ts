@@ -3,6 +3,7 @@ import { join } from 'node:path';
 import { DatabaseSync } from 'node:sqlite';
 
 import { readSettings } from '../../server/settings.ts';
+import { BEACH_BY_ID } from '../../src/config/beaches.ts';
 import { apiClient, newReport } from '../support/api-client.ts';
 import { afterThisTest, scenario, tempFolder } from '../support/scenario.ts';
 import { SERVER_COMMAND, spawnServer } from '../support/server-process.ts';
@@ -43,6 +44,8 @@ describe('settings', () => {
     ['WIND_URL', 'localhost:8080/v1/forecast'],
     ['WAVES_URL', 'ftp://127.0.0.1/'],
     ['SIGHTINGS_URL', 'http://user:password@127.0.0.1/'],
+    ['TRUST_PROXY', 'true'],
+    ['TRUST_PROXY', '192.0.2.7, 192.0.2.0/33'],
     ['CONTACT', 'one\r\ntwo'],
     ['PROVIDER_TIMEOUT_SECONDS', '0'],
   ])('%s=%j is refused by name', (name, value) => {
@@ -81,11 +84,15 @@ test('with no network after a demo, there is no reading, no sample data, and the
   const demoApi = apiClient(await demo.ready());
   expect((await demoApi.post(newReport())).status).toBe(201);
   expect(await demoApi.health()).toMatchObject({ status: 'ok', sample: true });
+  const marks = await demoApi.marks();
+  expect(marks).toHaveLength(6);
+  expect(marks.filter(({ beachId }) => !BEACH_BY_ID.has(beachId))).toEqual([]);
   await demo.stop();
 
   const live = start({ DATA_DIR });
   const api = apiClient(await live.ready());
   expect(await api.forecast()).toMatchObject({ days: [], sightings: [], sample: false });
+  expect(await api.marks()).toEqual([]);
   expect(await api.levelsAt('es-trenc', new Date())).toEqual(['NONE', 'NONE', 'NONE', 'NONE']);
   expect(live.output()).toMatch(
     /Could not fetch wind: cannot reach 127.0.0.1:2 \(ECONNREFUSED\)[^]*npm run demo/,

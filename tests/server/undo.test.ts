@@ -25,13 +25,14 @@ test('undo removes the report everywhere, can be repeated, and a retry does not 
   expect([await api.feed(), await api.reportsAt('es-trenc')]).toEqual([[], []]);
 });
 
-test('undoing the newest warning brings the one before it back into the feed', async () => {
+test('undoing one of the two newest warnings brings the one before them back into the feed', async () => {
   const { api, report } = await withReport();
-  const second = newReport();
+  const [second, third] = [newReport(), newReport()];
   await api.post(second);
-  expect(await api.feed()).toMatchObject([{ id: second.id }]);
-  await api.undo(second.id);
-  expect(await api.feed()).toMatchObject([{ id: report.id }]);
+  await api.post(third);
+  expect(await api.feed()).toMatchObject([{ id: third.id }, { id: second.id }]);
+  await api.undo(third.id);
+  expect(await api.feed()).toMatchObject([{ id: second.id }, { id: report.id }]);
 });
 
 test('a wrong secret, the hash itself or no secret gets 403 and the report stays', async () => {

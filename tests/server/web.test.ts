@@ -25,22 +25,27 @@ async function serveWeb() {
   return (await scenario({ webDir: join(folder, 'web') })).server.url;
 }
 
-test.each(['/', '/beach/es-trenc', '/beach/es-trenc?from=a.b', '/settings'])(
-  '%s gets the app’s page, never cached, with security headers',
-  async (path) => {
-    const response = await fetch((await serveWeb()) + path);
-    expect([response.status, await response.text()]).toEqual([200, PAGE]);
-    expect(Object.fromEntries(response.headers)).toMatchObject({
-      'cache-control': 'no-cache',
-      'referrer-policy': 'no-referrer',
-      'x-content-type-options': 'nosniff',
-      'x-frame-options': 'DENY',
-    });
-    const policy = response.headers.get('content-security-policy');
-    expect(policy).toContain("default-src 'self';style-src 'self' 'unsafe-inline'");
-    expect(policy).not.toMatch(/upgrade-insecure-requests|unsafe-eval/);
-  },
-);
+test.each([
+  '/',
+  '/beach/es-trenc',
+  '/beach/es-trenc?from=a.b',
+  '/settings',
+  '/_sitemap',
+  '//guide',
+  '/beach/%E0',
+])('%s gets the app’s page, never cached, with security headers', async (path) => {
+  const response = await fetch((await serveWeb()) + path);
+  expect([response.status, await response.text()]).toEqual([200, PAGE]);
+  expect(Object.fromEntries(response.headers)).toMatchObject({
+    'cache-control': 'no-cache',
+    'referrer-policy': 'no-referrer',
+    'x-content-type-options': 'nosniff',
+    'x-frame-options': 'DENY',
+  });
+  const policy = response.headers.get('content-security-policy');
+  expect(policy).toContain("default-src 'self';style-src 'self' 'unsafe-inline'");
+  expect(policy).not.toMatch(/upgrade-insecure-requests|unsafe-eval/);
+});
 
 test('a hashed script is compressed and cached for a year', async () => {
   const response = await fetch((await serveWeb()) + SCRIPT);
@@ -59,6 +64,33 @@ test.each([
 ])('%s %s is a 404, not the app’s page', async (method, path) => {
   const response = await fetch((await serveWeb()) + path, { method });
   expect([response.status, (await response.json()).error]).toEqual([404, 'not_found']);
+});
+
+test.each([
+  '/beaches/es-trenc',
+  '/beaches/%E0/reports',
+  '/guide.html',
+  '//guide.html',
+  '/beach/%E0.',
+  '/.env',
+  '/../private.txt',
+  `/${'x'.repeat(300)}.html`,
+])('a browser that goes to %s gets the app, which has the not-found screen', async (path) => {
+  const [response] = await once(
+    get(await serveWeb(), { path, headers: { accept: 'text/html,*/*' } }),
+    'response',
+  );
+  expect(await text(response)).toBe(PAGE);
+  expect(response.headers['content-security-policy']).toContain("default-src 'self'");
+});
+
+test.each([
+  ['/health', /json/],
+  ['/beaches/es-trenc/reports?since=1h', /json/],
+  [SCRIPT, /javascript/],
+])('a browser that goes to %s gets what is there', async (path, type) => {
+  const response = await fetch((await serveWeb()) + path, { headers: { accept: 'text/html,*/*' } });
+  expect([response.status, response.headers.get('content-type')]).toEqual([200, expect.stringMatching(type)]);
 });
 
 test.each([

@@ -36,8 +36,20 @@ export function apiClient(url) {
     forecast: () => read(ForecastReplySchema, '/forecast'),
     feed: () => read(ReportListSchema, '/reports/active'),
     reportsAt: (beachId) => read(ReportListSchema, `/beaches/${beachId}/reports?since=48h`),
+    marks: async () => (await call('GET', '/reports/recent')).body,
     health: async () => (await call('GET', '/health')).body,
-    post: (report) => call('POST', '/reports', { body: report }),
+    /** `forwardedFor` is what a proxy on loopback would say of the sender. */
+    post: (report, forwardedFor) =>
+      call('POST', '/reports', {
+        body: report,
+        headers: forwardedFor && { 'x-forwarded-for': forwardedFor },
+      }),
+    /** Sends new reports one by one, and gives their statuses. */
+    async postMany(count, fields) {
+      const statuses = [];
+      while (statuses.length < count) statuses.push((await client.post(newReport(fields))).status);
+      return statuses;
+    },
     undo: (id, secret = SECRET) =>
       call('DELETE', `/reports/${id}`, { headers: { 'x-delete-secret': secret } }),
     /** What a phone with no cache would show. */

@@ -8,7 +8,7 @@ import { fork } from 'node:child_process';
  * - `weather`: `{ windKmh, windFromDeg, waveM, waveFromDeg }` for every cell; any may be null.
  * - `weatherByDate`: `{ '2026-08-11': { windKmh: null } }`, laid over `weather`.
  * - `sightings`: `[{ lat, lon, observedOn, taxon }]`.
- * - `sample`, and `switches` as in test-server.ts.
+ * - `sample`, `marks` and `switches` as in test-server.ts.
  */
 export async function forkTestServer(options = {}) {
   const child = fork('tests/support/test-server-process.ts', { execArgv: [] });

@@ -23,6 +23,8 @@ export function tempFolder() {
   return folder;
 }
 
+export const tempDatabase = () => join(tempFolder(), 'live.sqlite');
+
 /** A server and its providers on a clock that stands still, closed when the test ends. */
 export async function scenario({ start = START, answers, ...options } = {}) {
   let nowMs = Date.parse(start);

@@ -8,7 +8,7 @@ let clock;
 let data;
 
 const commands = {
-  async reset({ now, sample, switches, ...providerData }) {
+  async reset({ now, sample, marks, switches, ...providerData }) {
     // The port stays, because the app reads its address once.
     const port = server && Number(new URL(server.url).port);
     await server?.close();
@@ -17,6 +17,7 @@ const commands = {
     server = await startTestServer({
       port,
       sample,
+      marks,
       switches,
       now: () => (clock ? new Date(clock) : new Date()),
       weather: (_cell, date) => ({ ...MILD_WEATHER, ...data.weather, ...data.weatherByDate?.[date] }),

@@ -10,7 +10,9 @@ import { startTestProviders } from './test-providers.ts';
  * It runs no timer, so moving the clock ages the data until `refresh()` is called.
  *
  * Options: `now`, `webDir`, `sample`, `port`, `switches` to start with, and the providers' `weather` and
- * `sightings`. Tests of the server itself can also pass `databaseFile`, `providers` and `providerSettings`.
+ * `sightings`. `marks` is a list of `{ beachId, date }`, or a function of the island's date, to serve beside
+ * those that reports leave. Tests of the server itself can also pass `databaseFile`, `trustProxy`, `providers`
+ * and `providerSettings`.
  *
  * The switches act on API calls only, so the web app's files still load:
  * - `delayMs` holds each call back before it is handled.
@@ -35,6 +37,8 @@ export async function startTestServer(options = {}) {
     providers: { urls: providers.urls, timeoutMs: 10_000, ...options.providerSettings },
     webDir,
     sample,
+    sampleMarks: typeof options.marks === 'function' ? options.marks : () => options.marks ?? [],
+    trustProxy: options.trustProxy,
     now,
     log: (line) => log.push(line),
   });
@@ -63,7 +67,8 @@ export async function startTestServer(options = {}) {
     refresh: () => service.forecaster.refresh(true),
     /** Does what the running server's timers do. */
     async tick() {
-      service.sweep();
+      service.sweeper.noticeOutsideChanges();
+      await service.sweeper.sweep();
       await service.forecaster.refresh();
     },
     async close() {
