@@ -1,3 +1,3 @@
-// The task comes first: an arrival can start the app in the background, where no route is ever loaded.
-import './src/providers/arrival/task';
+// The runtime comes first: an arrival can start the app in the background, where no route is ever loaded.
+import './src/providers/runtime/app-runtime';
 import 'expo-router/entry';

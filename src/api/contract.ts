@@ -15,7 +15,7 @@ const within = (limit: number) => v.pipe(v.number(), v.minValue(-limit), v.maxVa
 export const IsoDateSchema = v.pipe(v.string(), v.isoDate(), parses);
 export const IsoTimeSchema = v.pipe(v.string(), v.isoTimestamp(), parses);
 
-const ForecastDaySchema = v.object({
+export const ForecastDaySchema = v.object({
   cellId: v.string(),
   date: IsoDateSchema,
   windSpeedMaxKmh: amount,
@@ -52,6 +52,13 @@ export const ReportSchema = v.object({
 });
 
 export const ReportListSchema = v.array(ReportSchema);
+
+export const MarkSchema = v.object({ beachId: v.string(), date: IsoDateSchema });
+
+/** As much of `/health` as shows that it is this server's. */
+export const HealthSchema = v.object({ status: v.picklist(['ok', 'degraded']) });
+
+export const ErrorReplySchema = v.object({ error: v.string(), message: v.string() });
 
 export const NewReportSchema = v.strictObject({
   id: v.pipe(v.string(), v.uuid()),

@@ -1,39 +1,39 @@
 import { type ErrorBoundaryProps, Stack } from 'expo-router';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
-import { useTranslation } from 'react-i18next';
 
-import type { Language } from '@/config/model';
 import { useAppServices } from '@/hooks/use-app-services';
-import { LanguageProvider } from '@/providers/language';
+import { useLanguage } from '@/hooks/use-language';
+import { RuntimeProvider } from '@/providers/runtime/runtime-provider';
 import { CrashPage } from '@/providers/ui/base/crash-page';
 import { LookProvider } from '@/providers/ui/base/look-provider';
 import { useFontsReady } from '@/providers/ui/base/use-fonts-ready';
 
-function Look({ children }: { children: ReactNode }): ReactNode {
-  return <LookProvider language={useTranslation().i18n.language as Language}>{children}</LookProvider>;
-}
-
-export default function RootLayout(): ReactNode {
+function App(): ReactNode {
   const fontsReady = useFontsReady();
+  const language = useLanguage();
   useAppServices(fontsReady);
   if (!fontsReady) return null;
   return (
-    <LanguageProvider>
-      <Look>
-        <StatusBar style="auto" />
-        <Stack screenOptions={{ headerShown: false }} />
-      </Look>
-    </LanguageProvider>
+    <LookProvider language={language}>
+      <StatusBar style="auto" />
+      <Stack screenOptions={{ headerShown: false }} />
+    </LookProvider>
+  );
+}
+
+export default function RootLayout(): ReactNode {
+  return (
+    <RuntimeProvider>
+      <App />
+    </RuntimeProvider>
   );
 }
 
 export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactNode {
   return (
-    <LanguageProvider>
-      <Look>
-        <CrashPage onRetry={retry} />
-      </Look>
-    </LanguageProvider>
+    <LookProvider language={useLanguage()}>
+      <CrashPage onRetry={retry} />
+    </LookProvider>
   );
 }

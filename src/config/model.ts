@@ -151,19 +151,8 @@ export interface Reading {
   datedAt: IsoTime | null;
 }
 
-/** A report made on this device. `createdAt` is the time of the tap. */
-export interface OwnReport extends Report {
-  status: (typeof OWN_REPORT_STATUSES)[number];
-  deleteSecretHash: string;
-  /** Erased when the undo window ends. */
-  deleteSecret: string | null;
-  /** A request that got no answer may still have arrived. */
-  mayBeOnServer: boolean;
-}
-
-export const OWN_REPORT_STATUSES = ['QUEUED', 'SENT', 'UNDONE', 'EXPIRED', 'REFUSED'] as const;
-
 export interface FetchedReports {
   reports: Report[];
-  checkedAt: IsoTime;
+  /** When they were asked for, by the phone's own time. Null when that tells nothing of their age. */
+  checkedAt: IsoTime | null;
 }

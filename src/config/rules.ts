@@ -58,6 +58,13 @@ export const LOWER_NEARBY_RULES = { withinKm: 25, offers: 3, clearOfRedFlagKm: 3
 /** Clocks that differ by no more than this count as agreeing. */
 export const CLOCK_TOLERANCE_MS = 2 * MINUTE_MS;
 
+export const SYNC_RULES = {
+  /** Divides a minute, so that a tick falls on the island's midnight. */
+  tickMs: 15 * SECOND_MS,
+  retryFailedMs: 30 * SECOND_MS,
+  retryMissingMs: 5 * MINUTE_MS,
+} as const;
+
 export const REQUEST_TIMEOUT_MS = 8 * SECOND_MS;
 
 /** Also the number of geofences, which iOS caps at 20. */

@@ -1,17 +1,17 @@
 import { useEffect } from 'react';
+import { useStore } from 'zustand';
 
 import { openBeach } from './navigation';
-import { arrivalAlerts } from '@/api/device/arrival/alerts';
-import { loadStores, useStoresLoaded } from '@/providers/stores/load';
-import { keepInSync } from '@/providers/sync/keep-in-sync';
+import { useRuntime } from './use-runtime';
 
 /** Starts what runs beside every screen. `canNavigate` says that the navigator is mounted. */
 export function useAppServices(canNavigate: boolean): void {
-  const loaded = useStoresLoaded((state) => state.loaded);
-  useEffect(() => void loadStores(), []);
-  useEffect(() => (loaded ? keepInSync() : undefined), [loaded]);
+  const runtime = useRuntime();
+  const loaded = useStore(runtime.stores.status, (status) => status.loaded);
+  useEffect(() => void runtime.stores.load(), [runtime]);
+  useEffect(() => (loaded ? runtime.keepInSync() : undefined), [runtime, loaded]);
   useEffect(
-    () => (canNavigate && loaded ? arrivalAlerts.onOpened(openBeach) : undefined),
-    [canNavigate, loaded],
+    () => (canNavigate && loaded ? runtime.device.arrivalAlerts.onOpened(openBeach) : undefined),
+    [runtime, canNavigate, loaded],
   );
 }

@@ -1,29 +1,39 @@
-import { useEffect } from 'react';
+import { useFocusEffect } from 'expo-router';
+import { useCallback } from 'react';
+import { useStore } from 'zustand';
 
-import { FORECAST_RULES } from '@/config/rules';
-import { useAttempts } from '@/providers/stores/attempts';
-import type { Readings } from '@/providers/stores/readings';
-import { isAttemptDue, refreshBeachReports, refreshFeed } from '@/providers/sync/refresh';
-import type { ReportListProps } from '@/providers/ui/reports/report-list';
-import { reportsToList } from '@/utils/reports/known-reports';
+import { useFromReadings, useRuntime } from './use-runtime';
+import type { IsoTime } from '@/config/model';
+import { listedAt, type StandingReport } from '@/utils/reports/standing-reports';
 
-export function useBeachReports(beachId: string, { known, now }: Readings): ReportListProps {
-  const failed = useAttempts((attempts) => attempts[`list ${beachId}`]?.failed ?? false);
+interface BeachReports {
+  reports: StandingReport[];
+  checkedAt: IsoTime | null;
+  failed: boolean;
+  now: Date;
+}
 
-  useEffect(() => {
-    void refreshBeachReports(beachId);
-    void refreshFeed();
-  }, [beachId]);
+/** Fetches the reports when the beach comes into view, and keeps its list fresh while it is. */
+export function useOpenBeach(beachId: string): void {
+  const { refresh, device } = useRuntime();
+  useFocusEffect(
+    useCallback(() => {
+      device.afterPaint(refresh.reports);
+      return refresh.followBeach(beachId);
+    }, [refresh, device, beachId]),
+  );
+}
 
-  // `now` moves on only in the foreground.
-  useEffect(() => {
-    if (isAttemptDue(`list ${beachId}`, FORECAST_RULES.refreshEveryMs)) void refreshBeachReports(beachId);
-  }, [beachId, now]);
-
+export function useBeachReports(beachId: string, _readings?: unknown): BeachReports {
+  const { attempts, stores, clock } = useRuntime();
+  const checkedAt = useStore(stores.reports, ({ lists }) => lists[beachId]?.checkedAt);
   return {
-    reports: reportsToList(known, beachId, now),
-    checkedAt: known.lists[beachId]?.checkedAt,
-    failed,
-    now,
+    reports: listedAt(
+      beachId,
+      useFromReadings(({ standing }) => standing),
+    ),
+    checkedAt: checkedAt ? clock.corrected(checkedAt) : null,
+    failed: useStore(attempts, (tried) => tried[`list ${beachId}`]?.failed ?? false),
+    now: useFromReadings(({ now }) => now),
   };
 }

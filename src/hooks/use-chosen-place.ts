@@ -1,4 +1,4 @@
-import { prefs } from '@/providers/stores/prefs';
+import { usePrefs, useRuntime } from './use-runtime';
 
 interface ChosenPlace {
   name: string | null;
@@ -7,8 +7,9 @@ interface ChosenPlace {
 
 /** The place that Nearby measures from when the user is not on the island. */
 export function useChosenPlace(): ChosenPlace {
+  const { prefs } = useRuntime().stores;
   return {
-    name: prefs.use((state) => state.placeName),
+    name: usePrefs((state) => state.placeName),
     choose: (placeName) => void prefs.update(() => ({ placeName })),
   };
 }

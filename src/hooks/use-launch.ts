@@ -1,17 +1,26 @@
-import { askForLocation } from '@/api/device/location';
-import { useStoresLoaded } from '@/providers/stores/load';
-import { prefs } from '@/providers/stores/prefs';
+import { useStore } from 'zustand';
 
-/** Screens with readings wait for storage, and then for onboarding. First aid waits for neither. */
+import { usePrefs, useRuntime } from './use-runtime';
+import { appRuntime } from '@/providers/runtime/app-runtime';
+
+/** Screens with readings wait for storage, and the tabs for onboarding too. First aid waits for neither. */
 export function useLaunch(): 'loading' | 'onboarding' | 'ready' {
-  const loaded = useStoresLoaded((state) => state.loaded);
-  const onboarded = prefs.use((state) => state.onboarded);
+  const loaded = useStore(useRuntime().stores.status, (status) => status.loaded);
+  const onboarded = usePrefs((prefs) => prefs.onboarded);
   if (!loaded) return 'loading';
   return onboarded ? 'ready' : 'onboarding';
 }
 
+export function useFinishOnboarding(): (withLocation: boolean) => void {
+  const { device, stores } = useRuntime();
+  return (withLocation) => {
+    // The prompt is not waited for, since a browser's may never be answered.
+    if (withLocation) void device.askForLocation();
+    void stores.prefs.update(() => ({ onboarded: true }));
+  };
+}
+
 export function finishOnboarding(withLocation: boolean): void {
-  // The prompt is not waited for, since a browser's may never be answered.
-  if (withLocation) void askForLocation();
-  void prefs.update(() => ({ onboarded: true }));
+  if (withLocation) void appRuntime.device.askForLocation();
+  void appRuntime.stores.prefs.update(() => ({ onboarded: true }));
 }

@@ -1,15 +1,10 @@
-import { useMemo, useSyncExternalStore } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 
-import { useAttempts } from '@/providers/stores/attempts';
-import { currentReadings, dataStatus, onReadingsChange, type Readings } from '@/providers/stores/readings';
-import type { DataStatus } from '@/utils/reading/data-status';
+import { useFromReadings } from './use-runtime';
+import type { Readings } from '@/providers/runtime/readings';
 
-export function useReadings(): Readings & { status: DataStatus } {
-  const readings = useSyncExternalStore(onReadingsChange, currentReadings);
-  const forecast = useAttempts((attempts) => attempts.forecast);
-  const feed = useAttempts((attempts) => attempts.feed);
-  return useMemo(
-    () => ({ ...readings, status: dataStatus(readings, { forecast, feed }) }),
-    [readings, forecast, feed],
+export function useReadings(): Omit<Readings, 'standing'> {
+  return useFromReadings(
+    useShallow(({ now, outlooks, seenNearby, status }) => ({ now, outlooks, seenNearby, status })),
   );
 }

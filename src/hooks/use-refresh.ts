@@ -1,17 +1,21 @@
-import { useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
-import { refreshBeachReports, refreshIsland } from '@/providers/sync/refresh';
-import { flushOutbox } from '@/providers/sync/report-queue';
-import type { Refresh } from '@/providers/ui/base/screen';
+import { useRuntime } from './use-runtime';
 
-/** A refresh that the user asks for: the whole island, and one beach's reports if it is open. */
-export function useRefresh(beachId?: string): Refresh {
+interface Refresh {
+  refreshing: boolean;
+  onRefresh: () => void;
+}
+
+/** A refresh that the user asks for. */
+export function useRefresh(_beachId?: string): Refresh {
+  const { refresh, outbox } = useRuntime();
   const [refreshing, setRefreshing] = useState(false);
-  async function onRefresh(): Promise<void> {
+  const onRefresh = useCallback(async () => {
     setRefreshing(true);
-    await Promise.all([refreshIsland(), beachId && refreshBeachReports(beachId)]);
+    await refresh.all();
     setRefreshing(false);
-    await flushOutbox();
-  }
-  return { refreshing, onRefresh };
+    await outbox.flush('all');
+  }, [refresh, outbox]);
+  return useMemo(() => ({ refreshing, onRefresh }), [refreshing, onRefresh]);
 }

@@ -1,66 +1,89 @@
-import { useRef, useState } from 'react';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useEffect, useMemo, useRef, useState } from 'react';
 
+import { useOpenBeach } from './use-beach-reports';
 import { useSystemSettings } from './use-hand-off';
-import { useReceipt } from './use-receipt';
+import { type Receipt, useOwnReports, useReceipts } from './use-receipts';
+import { useRuntime } from './use-runtime';
 import { useWhereabouts } from './use-whereabouts';
 import type { Beach, ReportType } from '@/config/model';
-import type { Readings } from '@/providers/stores/readings';
-import { submitReport } from '@/providers/sync/report-queue';
-import type { ReportFormProps } from '@/providers/ui/reports/report-form';
 import { guardMinutesLeft } from '@/utils/reports/own-reports';
-import { checkRange } from '@/utils/reports/range';
+import { checkRange, type RangeCheck } from '@/utils/reports/range';
 
-interface Reporting {
+interface ReportSheet {
   isOpen: boolean;
   open: () => void;
   close: () => void;
-  form: ReportFormProps;
 }
 
-export function useReport(beach: Beach, readings: Readings): Reporting {
-  const { own } = readings.known;
-  /** Null while the sheet is closed; then the report that was the latest when it opened, if any. */
-  const [opened, setOpened] = useState<{ latestId: string | undefined } | null>(null);
-  const [checkedAt, setCheckedAt] = useState(readings.now);
-  const wanted = useRef(false);
-  const { whereabouts, locate } = useWhereabouts(opened !== null);
-  const receipt = useReceipt(beach.id, readings);
-  const settings = useSystemSettings();
+/** It starts open when the screen was asked for with `?report=1`. */
+export function useReportSheet(): ReportSheet {
+  const askedFor = useLocalSearchParams<{ report?: string }>().report === '1';
+  const [isOpen, setOpen] = useState(askedFor);
+  const controls = useMemo(
+    () => ({
+      open: () => setOpen(true),
+      close() {
+        setOpen(false);
+        if (askedFor) router.setParams({ report: undefined });
+      },
+    }),
+    [askedFor],
+  );
+  return { isOpen, ...controls };
+}
 
-  function onLocate(): void {
-    setCheckedAt(new Date());
+interface ReportForm {
+  range: RangeCheck | undefined;
+  guardMinutes: number;
+  receipts: Receipt[];
+  settings: ReturnType<typeof useSystemSettings>;
+  onLocate: () => void;
+  onSend: (type: ReportType) => void;
+  onReportAt: (beachId: string) => void;
+}
+
+/** For the open sheet's body. It looks for the phone on mounting, and sends nothing once unmounted. */
+export function useReportForm(beach: Beach, active = true): ReportForm {
+  const { outbox, clock } = useRuntime();
+  const { own, phoneNow } = useOwnReports();
+  const { whereabouts, locate } = useWhereabouts(active);
+  const wanted = useRef(false);
+
+  useEffect(() => {
+    if (!active) return undefined;
+    wanted.current = true;
     void locate('ask');
-  }
+    return () => void (wanted.current = false);
+  }, [locate, active]);
 
   async function onSend(type: ReportType): Promise<void> {
     // The fix may have gone stale while the sheet stood open, or not have come yet.
-    let range = whereabouts && checkRange(beach, whereabouts, new Date());
-    if (range?.kind !== 'atBeach') {
-      setCheckedAt(new Date());
-      range = checkRange(beach, await locate('ask'), new Date());
-    }
-    if (range.kind === 'atBeach' && wanted.current) await submitReport(beach.id, type);
+    let range = whereabouts && checkRange(beach, whereabouts, clock.now());
+    if (range?.kind !== 'atBeach') range = checkRange(beach, await locate('ask'), clock.now());
+    if (range.kind === 'atBeach' && wanted.current) await outbox.submit(beach.id, type);
   }
 
   return {
-    isOpen: opened !== null,
-    open() {
-      wanted.current = true;
-      setOpened({ latestId: receipt?.report.id });
-      onLocate();
-    },
-    close() {
-      wanted.current = false;
-      setOpened(null);
-    },
-    form: {
-      range: whereabouts && checkRange(beach, whereabouts, checkedAt),
-      guardMinutes: guardMinutesLeft(own, beach.id, readings.now),
-      submitted: receipt?.report.id !== opened?.latestId,
-      receipt,
-      settings,
-      onLocate,
-      onSend,
-    },
+    range: useMemo(
+      () => whereabouts && checkRange(beach, whereabouts, clock.now()),
+      [beach, whereabouts, clock],
+    ),
+    guardMinutes: guardMinutesLeft(own, beach.id, phoneNow),
+    receipts: useReceipts(beach.id),
+    settings: useSystemSettings(),
+    onLocate: () => void locate('ask'),
+    onSend,
+    onReportAt: (id) => router.replace({ pathname: '/beach/[id]', params: { id, report: '1' } }),
   };
+}
+
+export function useReport(
+  beach: Beach,
+  _readings: unknown,
+): ReportSheet & { form: ReportForm & { receipt?: Receipt } } {
+  const sheet = useReportSheet();
+  useOpenBeach(beach.id);
+  const form = useReportForm(beach, sheet.isOpen);
+  return { ...sheet, form: { ...form, receipt: form.receipts.at(-1) } };
 }

@@ -1,8 +1,8 @@
 import { useMemo } from 'react';
 
+import { usePrefs, useRuntime } from './use-runtime';
 import { BEACH_BY_ID } from '@/config/beaches';
 import type { Beach } from '@/config/model';
-import { prefs } from '@/providers/stores/prefs';
 
 interface SavedBeaches {
   /** In the order that they were saved. */
@@ -10,13 +10,18 @@ interface SavedBeaches {
   toggle: (beachId: string) => void;
 }
 
-function toggle(beachId: string): void {
-  void prefs.update(({ savedBeachIds: ids }) => ({
-    savedBeachIds: ids.includes(beachId) ? ids.filter((id) => id !== beachId) : [...ids, beachId],
-  }));
+function toggled(ids: readonly string[], beachId: string): string[] {
+  return ids.includes(beachId) ? ids.filter((id) => id !== beachId) : [...ids, beachId];
 }
 
 export function useSavedBeaches(): SavedBeaches {
-  const ids = prefs.use((state) => state.savedBeachIds);
-  return useMemo(() => ({ beaches: ids.flatMap((id) => BEACH_BY_ID.get(id) ?? []), toggle }), [ids]);
+  const { prefs } = useRuntime().stores;
+  const ids = usePrefs((state) => state.savedBeachIds);
+  return useMemo(
+    () => ({
+      beaches: ids.flatMap((id) => BEACH_BY_ID.get(id) ?? []),
+      toggle: (id) => void prefs.update((state) => ({ savedBeachIds: toggled(state.savedBeachIds, id) })),
+    }),
+    [prefs, ids],
+  );
 }

@@ -1,49 +1,69 @@
+import { useStore } from 'zustand';
+
 import { useSystemSettings } from './use-hand-off';
+import { useFromReadings, usePrefs, useRuntime } from './use-runtime';
 import { APP_VERSION } from '@/api/device/app-version';
-import { arrivalAlerts } from '@/api/device/arrival/alerts';
-import { SOURCES } from '@/config/model';
-import { switchArrivalOff, switchArrivalOn } from '@/providers/arrival/watch';
-import { useAttempts } from '@/providers/stores/attempts';
-import { forecastCache } from '@/providers/stores/forecast';
-import { useSaveFailed } from '@/providers/stores/persisted-store';
-import { prefs } from '@/providers/stores/prefs';
-import type { Readings } from '@/providers/stores/readings';
-import type { ArrivalSwitchProps } from '@/providers/ui/settings/arrival-switch';
-import type { SourceFreshness } from '@/providers/ui/settings/freshness-list';
-import type { LanguagePickerProps } from '@/providers/ui/settings/language-picker';
-import { isStale } from '@/utils/reading/data-status';
-import { isFeedTrusted } from '@/utils/reports/known-reports';
+import { type IsoTime, type LanguageChoice, type Source, SOURCES, type SourceStatus } from '@/config/model';
+import type { ArrivalBlock } from '@/config/whereabouts';
+import type { Check } from '@/utils/reading/data-status';
 
-export function useLanguageChoice(): LanguagePickerProps {
+export function useLanguageChoice(): { choice: LanguageChoice; onChange: (choice: LanguageChoice) => void } {
+  const { stores } = useRuntime();
   return {
-    choice: prefs.use((state) => state.language),
-    onChange: (language) => void prefs.update(() => ({ language })),
+    choice: usePrefs((prefs) => prefs.language),
+    onChange: (language) => void stores.prefs.update(() => ({ language })),
   };
 }
 
-export function useArrivalSwitch(): ArrivalSwitchProps {
+interface ArrivalSwitch {
+  supported: boolean;
+  on: boolean;
+  block: ArrivalBlock | null;
+  settings: ReturnType<typeof useSystemSettings>;
+  onChange: (on: boolean) => void;
+}
+
+export function useArrivalSwitch(): ArrivalSwitch {
+  const { arrival, device } = useRuntime();
   return {
-    supported: arrivalAlerts.supported,
-    on: prefs.use((state) => state.notifyOnArrival),
-    block: prefs.use((state) => state.arrivalBlock),
+    supported: device.arrivalAlerts.supported,
+    on: usePrefs((prefs) => prefs.notifyOnArrival),
+    block: usePrefs((prefs) => prefs.arrivalBlock),
     settings: useSystemSettings(),
-    onChange: (on) => void (on ? switchArrivalOn() : switchArrivalOff()),
+    onChange: (on) => void (on ? arrival.switchOn() : arrival.switchOff()),
   };
 }
 
-export function useFreshness({ known: { feed }, now }: Readings): SourceFreshness[] {
-  const sources = forecastCache.use((state) => state.held?.sources);
-  const forecastFailed = useAttempts((attempts) => attempts.forecast?.failed ?? false);
-  const feedFailed = useAttempts((attempts) => attempts.feed?.failed ?? false);
+interface SourceFreshness extends SourceStatus {
+  source: Source | 'reports';
+  loading: boolean;
+}
+
+function freshness(source: Source | 'reports', fetchedAt: IsoTime | null, check: Check): SourceFreshness {
+  return { source, fetchedAt, stale: check === 'unchecked', loading: check === 'checking' };
+}
+
+export function useFreshness(_readings?: unknown): SourceFreshness[] {
+  const { stores, attempts, clock } = useRuntime();
+  const status = useFromReadings((readings) => readings.status);
+  const sources = useStore(stores.forecast, ({ held }) => held?.sources);
+  const checkedAt = useStore(stores.reports, ({ feed }) => feed?.checkedAt);
+  const feedFailed = useStore(attempts, ({ feed }) => feed?.failed);
   return [
-    ...SOURCES.map((source) => {
-      const status = sources?.[source] ?? { fetchedAt: null, stale: true };
-      return { source, fetchedAt: status.fetchedAt, stale: forecastFailed || isStale(status, now) };
-    }),
-    { source: 'reports', fetchedAt: feed?.checkedAt ?? null, stale: feedFailed || !isFeedTrusted(feed, now) },
+    ...SOURCES.map((source) =>
+      freshness(source, sources?.[source].fetchedAt ?? null, status[source] ?? 'unchecked'),
+    ),
+    freshness(
+      'reports',
+      checkedAt ? clock.corrected(checkedAt) : null,
+      feedFailed ? 'unchecked' : status.reports,
+    ),
   ];
 }
 
 export function useAbout(): { version: string; saveFailed: boolean } {
-  return { version: APP_VERSION, saveFailed: useSaveFailed() };
+  return {
+    version: APP_VERSION,
+    saveFailed: useStore(useRuntime().stores.status, (status) => status.saveFailed),
+  };
 }

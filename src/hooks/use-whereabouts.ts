@@ -1,9 +1,7 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 
-import { onForeground } from '@/api/device/app-events';
-import { askForLocation, findWhereabouts } from '@/api/device/location';
+import { useRuntime } from './use-runtime';
 import type { Whereabouts } from '@/config/whereabouts';
-import { watchAround } from '@/providers/arrival/watch';
 
 interface Locator {
   /** Undefined while there is nothing to show yet. */
@@ -14,21 +12,28 @@ interface Locator {
 
 /** While `active`, also looks again on returning to the app, where the user may have just allowed it. */
 export function useWhereabouts(active: boolean): Locator {
+  const { device, arrival, clock } = useRuntime();
   const [whereabouts, setWhereabouts] = useState<Whereabouts>();
   const latestCall = useRef(0);
 
-  const locate = useCallback(async (mode: 'ask' | 'quiet') => {
-    const call = ++latestCall.current;
-    if (mode === 'ask') {
-      setWhereabouts(undefined);
-      await askForLocation();
-    }
-    const found = await findWhereabouts();
-    if (call === latestCall.current) setWhereabouts(found);
-    if (found.kind === 'fix') void watchAround(found.fix);
-    return found;
-  }, []);
+  const locate = useCallback(
+    async (mode: 'ask' | 'quiet') => {
+      const call = ++latestCall.current;
+      if (mode === 'ask') {
+        setWhereabouts(undefined);
+        await device.askForLocation();
+      }
+      const found = await device.findWhereabouts(clock.now);
+      if (call === latestCall.current) setWhereabouts(found);
+      if (found.kind === 'fix') void arrival.watchAround(found.fix);
+      return found;
+    },
+    [device, arrival, clock],
+  );
 
-  useEffect(() => (active ? onForeground(() => void locate('quiet')) : undefined), [active, locate]);
+  useEffect(
+    () => (active ? device.onForeground(() => void locate('quiet')) : undefined),
+    [device, active, locate],
+  );
   return { whereabouts, locate };
 }

@@ -73,7 +73,7 @@ test('check 9: sending is blocked 2 km away', async () => {
 test('check 10: arrivals notify once a day, in the chosen language, with nothing rendered', async () => {
   device.storage = storageWith({ notifyOnArrival: true, language: 'de' });
   jest.resetModules();
-  require('../../src/providers/arrival/task');
+  require('../../src/providers/runtime/app-runtime');
   const cross = (eventType, identifier = MILLOR.id) =>
     device.task({ data: { eventType, region: { identifier } } });
   await Promise.all(BEACHES.slice(0, 20).map(({ id }) => cross(2, id)));

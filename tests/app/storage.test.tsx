@@ -45,7 +45,7 @@ test('an arrival before slow storage has loaded keeps the saved prefs', async ()
   const slowRead = new Promise((resolve) => (finishRead = resolve));
   device.beforeRead = () => slowRead;
   jest.resetModules();
-  require('@/providers/arrival/task');
+  require('@/providers/runtime/app-runtime');
   const arrival = device.task({ data: { eventType: 1, region: { identifier: 'cala-millor' } } });
   await jest.advanceTimersByTimeAsync(500);
   finishRead();

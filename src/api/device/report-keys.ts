@@ -1,6 +1,6 @@
 import { CryptoDigestAlgorithm, digestStringAsync, randomUUID } from 'expo-crypto';
 
-import type { OwnReport } from '@/config/model';
+import type { OwnReport } from '@/utils/reports/own-report-states';
 
 /** Random for every report, so that nothing links two of them. */
 export async function newReportKeys(): Promise<Pick<OwnReport, 'id' | 'deleteSecret' | 'deleteSecretHash'>> {

@@ -21,9 +21,10 @@ export const report = inFourLanguages({
       },
       anonymous: 'Anonymous. Everyone who views this beach will see it.',
       send: 'Send',
-      sending: 'Sending…',
+      busy: { POST: 'Sending…', DELETE: 'Withdrawing…' },
       onlyFromBeach: 'Reports can only be sent from the beach.',
       distance: 'You are {{km}} km away.',
+      atOther: 'Report from {{beach}}',
       needsLocation:
         'Allow location so that this device can check that you are at the beach. Your location is never sent.',
       vagueFix: 'Your location is too imprecise to tell that you are at the beach. Turn on precise location.',
@@ -35,7 +36,15 @@ export const report = inFourLanguages({
           text: 'It will be sent once there is a connection and the app is open, for up to {{hours}} hours.',
         },
         UNDONE: { title: 'Report withdrawn', text: 'Nobody will see it.' },
-        UNCONFIRMED: {
+        UNDO_OWED: {
+          title: 'Not withdrawn yet',
+          text: 'The server has not answered, so others may still see the report. The app keeps trying while it is open. A report can be withdrawn for {{minutes}} minutes.',
+        },
+        UNDO_REFUSED: {
+          title: 'Not withdrawn',
+          text: 'The report could not be withdrawn and is still shown.',
+        },
+        CANCEL_OWED: {
           title: 'Report cancelled on this device',
           text: 'The server could not be reached, so a copy that had already arrived may still be shown.',
         },
@@ -46,7 +55,8 @@ export const report = inFourLanguages({
         REFUSED: { title: 'Try again later', text: 'Your report was not accepted.' },
       },
       undo: 'Undo',
-      undoFailed: 'The report could not be withdrawn and is still shown.',
+      untold: '{{beach}}, “{{type}}”. {{text}}',
+      dismiss: 'Got it',
     },
   },
   de: {
@@ -69,9 +79,10 @@ export const report = inFourLanguages({
       },
       anonymous: 'Anonym. Alle, die diesen Strand aufrufen, sehen die Meldung.',
       send: 'Senden',
-      sending: 'Wird gesendet …',
+      busy: { POST: 'Wird gesendet …', DELETE: 'Wird zurückgezogen …' },
       onlyFromBeach: 'Meldungen können nur vom Strand aus gesendet werden.',
       distance: 'Du bist {{km}} km entfernt.',
+      atOther: 'Für {{beach}} melden',
       needsLocation:
         'Erlaube den Standort, damit dieses Gerät prüfen kann, ob du am Strand bist. Dein Standort wird nie gesendet.',
       vagueFix:
@@ -84,7 +95,15 @@ export const report = inFourLanguages({
           text: 'Sie wird gesendet, sobald eine Verbindung besteht und die App geöffnet ist, bis zu {{hours}} Stunden lang.',
         },
         UNDONE: { title: 'Meldung zurückgezogen', text: 'Sie wird niemandem angezeigt.' },
-        UNCONFIRMED: {
+        UNDO_OWED: {
+          title: 'Noch nicht zurückgezogen',
+          text: 'Der Server hat nicht geantwortet, andere sehen die Meldung also vielleicht noch. Die App versucht es weiter, solange sie geöffnet ist. Eine Meldung lässt sich {{minutes}} Minuten lang zurückziehen.',
+        },
+        UNDO_REFUSED: {
+          title: 'Nicht zurückgezogen',
+          text: 'Die Meldung konnte nicht zurückgezogen werden und wird weiter angezeigt.',
+        },
+        CANCEL_OWED: {
           title: 'Meldung auf diesem Gerät verworfen',
           text: 'Der Server war nicht erreichbar. Falls sie dort schon angekommen ist, wird sie womöglich noch angezeigt.',
         },
@@ -95,7 +114,8 @@ export const report = inFourLanguages({
         REFUSED: { title: 'Versuch es später noch einmal', text: 'Deine Meldung wurde nicht angenommen.' },
       },
       undo: 'Rückgängig',
-      undoFailed: 'Die Meldung konnte nicht zurückgezogen werden und wird weiter angezeigt.',
+      untold: '{{beach}}, „{{type}}“. {{text}}',
+      dismiss: 'Verstanden',
     },
   },
   es: {
@@ -118,9 +138,10 @@ export const report = inFourLanguages({
       },
       anonymous: 'Es anónimo. Lo verá todo el que consulte esta playa.',
       send: 'Enviar',
-      sending: 'Enviando…',
+      busy: { POST: 'Enviando…', DELETE: 'Retirando…' },
       onlyFromBeach: 'Los avisos solo se pueden enviar desde la playa.',
       distance: 'Estás a {{km}} km.',
+      atOther: 'Avisar desde {{beach}}',
       needsLocation:
         'Permite la ubicación para que este dispositivo compruebe que estás en la playa. Tu ubicación nunca se envía.',
       vagueFix:
@@ -133,7 +154,15 @@ export const report = inFourLanguages({
           text: 'Se enviará cuando haya conexión y la app esté abierta, durante un máximo de {{hours}} horas.',
         },
         UNDONE: { title: 'Aviso retirado', text: 'Nadie lo verá.' },
-        UNCONFIRMED: {
+        UNDO_OWED: {
+          title: 'Aún sin retirar',
+          text: 'El servidor no ha respondido, así que puede que otros aún vean el aviso. La app lo sigue intentando mientras esté abierta. Un aviso se puede retirar durante {{minutes}} minutos.',
+        },
+        UNDO_REFUSED: {
+          title: 'Aviso no retirado',
+          text: 'No se ha podido retirar el aviso y se sigue mostrando.',
+        },
+        CANCEL_OWED: {
           title: 'Aviso cancelado en este dispositivo',
           text: 'No se ha podido contactar con el servidor. Si el aviso ya había llegado, puede que aún se muestre.',
         },
@@ -144,7 +173,8 @@ export const report = inFourLanguages({
         REFUSED: { title: 'Inténtalo más tarde', text: 'Tu aviso no se ha aceptado.' },
       },
       undo: 'Deshacer',
-      undoFailed: 'No se ha podido retirar el aviso y se sigue mostrando.',
+      untold: '{{beach}}, «{{type}}». {{text}}',
+      dismiss: 'Entendido',
     },
   },
   ca: {
@@ -167,9 +197,10 @@ export const report = inFourLanguages({
       },
       anonymous: 'És anònim. El veurà tothom que consulti aquesta platja.',
       send: 'Envia',
-      sending: "S'està enviant…",
+      busy: { POST: "S'està enviant…", DELETE: "S'està retirant…" },
       onlyFromBeach: 'Els avisos només es poden enviar des de la platja.',
       distance: 'Ets a {{km}} km.',
+      atOther: "Avisa des d'aquí: {{beach}}",
       needsLocation:
         "Permet la ubicació perquè aquest dispositiu comprovi que ets a la platja. La ubicació no s'envia mai.",
       vagueFix:
@@ -182,7 +213,12 @@ export const report = inFourLanguages({
           text: "S'enviarà quan hi hagi connexió i l'app estigui oberta, durant un màxim de {{hours}} hores.",
         },
         UNDONE: { title: 'Avís retirat', text: 'No el veurà ningú.' },
-        UNCONFIRMED: {
+        UNDO_OWED: {
+          title: 'Encara no retirat',
+          text: "El servidor no ha respost, així que pot ser que altres encara vegin l'avís. L'app ho continua provant mentre estigui oberta. Un avís es pot retirar durant {{minutes}} minuts.",
+        },
+        UNDO_REFUSED: { title: 'Avís no retirat', text: "No s'ha pogut retirar l'avís i encara es mostra." },
+        CANCEL_OWED: {
           title: 'Avís cancel·lat en aquest dispositiu',
           text: "No s'ha pogut contactar amb el servidor. Si l'avís ja hi havia arribat, pot ser que encara es mostri.",
         },
@@ -193,7 +229,8 @@ export const report = inFourLanguages({
         REFUSED: { title: 'Torna-ho a provar més tard', text: "El teu avís no s'ha acceptat." },
       },
       undo: 'Desfés',
-      undoFailed: "No s'ha pogut retirar l'avís i encara es mostra.",
+      untold: '{{beach}}, «{{type}}». {{text}}',
+      dismiss: 'Entesos',
     },
   },
 });

@@ -44,7 +44,7 @@ jest.mock('axios', () => {
     const { status, body } = await global.device.server
       .call(method.toUpperCase(), url, data && JSON.parse(data), data ? {} : headers.toJSON())
       .finally(() => global.device.inFlight--);
-    const response = { status, data: body };
+    const response = { status, data: body, headers: {} };
     if (config.validateStatus(status)) return response;
     throw new axios.AxiosError(`HTTP ${status}`, undefined, config, undefined, response);
   }

@@ -2,7 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { View } from 'react-native';
 
 import { ReportIcon } from './report-icon';
-import { type Receipt, ReportReceipt } from './report-receipt';
+import { type ReceiptProps, ReportReceipts } from './report-receipt';
 import { Button } from '../base/button';
 import { Choice } from '../base/choice';
 import { layout } from '../base/layout';
@@ -10,23 +10,31 @@ import { Notice } from '../base/notice';
 import { OpenSettingsButton, type SettingsHandOff } from '../base/open-settings-button';
 import { Text } from '../base/text';
 import { useWords } from '../base/use-words';
-import { REPORT_TYPES, type ReportType } from '@/config/model';
+import type { ReportType } from '@/config/model';
 import type { RangeCheck } from '@/utils/reports/range';
-import { formatDecimal } from '@/utils/text/format';
+import { beachName, formatDecimal } from '@/utils/text/format';
 
-export interface ReportFormProps {
+const CHOICES: readonly ReportType[] = [
+  'JELLYFISH_SEEN',
+  'NO_JELLYFISH',
+  'FLAG_JELLYFISH',
+  'FLAG_RED',
+  'FLAG_YELLOW',
+  'FLAG_GREEN',
+];
+
+interface ReportFormProps {
   /** Undefined while the position is being found. */
   range: RangeCheck | undefined;
   guardMinutes: number;
-  /** Send was tapped since the sheet opened. */
-  submitted: boolean;
-  receipt: Receipt | undefined;
+  receipts: readonly ReceiptProps[];
   settings: SettingsHandOff;
   onLocate: () => void;
   onSend: (type: ReportType) => void;
+  onReportAt: (beachId: string) => void;
 }
 
-function RangeNotice({ range, settings, onLocate }: ReportFormProps): ReactNode {
+function RangeNotice({ range, settings, onLocate, onReportAt }: ReportFormProps): ReactNode {
   const words = useWords();
   const { t } = words;
   const retry = <Button icon="crosshair" label={t('data.retry')} onPress={onLocate} />;
@@ -39,16 +47,27 @@ function RangeNotice({ range, settings, onLocate }: ReportFormProps): ReactNode 
           {t('report.anonymous')}
         </Text>
       );
-    case 'tooFar':
+    case 'tooFar': {
+      const other = range.inRangeOf;
       return (
         <Notice
           icon="map-pin"
           title={t('report.onlyFromBeach')}
           text={t('report.distance', { km: formatDecimal(range.km, words) })}
         >
-          {retry}
+          {other ? (
+            <Button
+              primary
+              icon="flag"
+              label={t('report.atOther', { beach: beachName(other, words) })}
+              onPress={() => onReportAt(other.id)}
+            />
+          ) : (
+            retry
+          )}
         </Notice>
       );
+    }
     case 'denied':
       return (
         <Notice icon="map-pin" text={t('report.needsLocation')}>
@@ -64,26 +83,16 @@ function RangeNotice({ range, settings, onLocate }: ReportFormProps): ReactNode 
   }
 }
 
-export function ReportForm(props: ReportFormProps): ReactNode {
-  const { range, guardMinutes, submitted, receipt, onSend } = props;
+function Choices(props: ReportFormProps): ReactNode {
+  const { range, onSend } = props;
   const { t } = useWords();
   const [chosen, setChosen] = useState<ReportType>();
-
-  if (guardMinutes > 0 || (submitted && receipt)) {
-    return (
-      <>
-        {receipt && <ReportReceipt {...receipt} />}
-        {guardMinutes > 0 && <Text>{t('report.guard', { minutes: guardMinutes })}</Text>}
-      </>
-    );
-  }
-
   const blocked = range !== undefined && range.kind !== 'atBeach';
   return (
     <>
       <RangeNotice {...props} />
       <View role="radiogroup" style={layout.tight}>
-        {REPORT_TYPES.map((type) => (
+        {CHOICES.map((type) => (
           <Choice
             key={type}
             label={t(`report.type.${type}`)}
@@ -100,6 +109,21 @@ export function ReportForm(props: ReportFormProps): ReactNode {
         disabled={!chosen || blocked}
         onPress={() => chosen && onSend(chosen)}
       />
+    </>
+  );
+}
+
+export function ReportForm(props: ReportFormProps): ReactNode {
+  const { guardMinutes, receipts } = props;
+  const { t } = useWords();
+  return (
+    <>
+      <ReportReceipts receipts={receipts} />
+      {guardMinutes > 0 ? (
+        <Text>{t('report.guard', { minutes: guardMinutes })}</Text>
+      ) : (
+        <Choices {...props} />
+      )}
     </>
   );
 }

@@ -9,13 +9,13 @@ import { HOUR_MS, MINUTE_MS } from '@/config/durations';
 import type { IsoTime } from '@/config/model';
 import { REPORT_RULES } from '@/config/rules';
 import { ageMs } from '@/utils/time/age';
-import type { ListedReport } from '@/utils/reports/known-reports';
+import type { StandingReport } from '@/utils/reports/standing-reports';
 import { formatAge, formatMoment } from '@/utils/text/format';
 import type { Words } from '@/utils/text/words';
 
-export interface ReportListProps {
-  reports: readonly ListedReport[];
-  checkedAt: IsoTime | undefined;
+interface ReportListProps {
+  reports: readonly StandingReport[];
+  checkedAt: IsoTime | null;
   failed: boolean;
   now: Date;
 }

@@ -1,63 +1,53 @@
 import type { ReactNode } from 'react';
 
 import { Button } from '../base/button';
+import type { IconName } from '../base/icon';
 import { Notice } from '../base/notice';
 import { Text } from '../base/text';
 import { useWords } from '../base/use-words';
-import { HOUR_MS } from '@/config/durations';
-import type { OwnReport } from '@/config/model';
-import { REPORT_RULES } from '@/config/rules';
+import { type OwnReport, type OwnReportStatus, stateOf } from '@/utils/reports/own-report-states';
+import { outcomeText } from '@/utils/reports/outcome-text';
 
-export interface Receipt {
+export interface ReceiptProps {
   report: OwnReport;
-  sending: boolean;
-  undoing: boolean;
-  undoFailed: boolean;
+  busy: boolean;
   saveFailed: boolean;
-  /** Absent once it is too late. */
   undo: (() => void) | undefined;
 }
 
-const ICONS = {
-  SENT: 'check-circle',
+const ICONS: Record<OwnReportStatus, IconName> = {
   QUEUED: 'clock',
+  UNANSWERED: 'clock',
+  SENT: 'check-circle',
+  UNDO_OWED: 'clock',
+  CANCEL_OWED: 'corner-up-left',
   UNDONE: 'corner-up-left',
-  UNCONFIRMED: 'alert-circle',
-  EXPIRED: 'alert-circle',
+  UNDO_REFUSED: 'alert-circle',
   REFUSED: 'alert-circle',
-} as const;
+  EXPIRED: 'alert-circle',
+};
 
-/** What became of this device's report. */
-export function ReportReceipt({
-  report,
-  sending,
-  undoing,
-  undoFailed,
-  saveFailed,
-  undo,
-}: Receipt): ReactNode {
-  const { t } = useWords();
-  const state = report.status === 'UNDONE' && report.mayBeOnServer ? 'UNCONFIRMED' : report.status;
-  const busy = (sending && state === 'QUEUED') || undoing;
-  const told = busy
-    ? { title: t('report.sending') }
-    : {
-        title: t(`report.status.${state}.title`),
-        text: t(`report.status.${state}.text`, { hours: REPORT_RULES.queuedForMs / HOUR_MS }),
-      };
+export function ReportReceipt({ report, busy, saveFailed, undo }: ReceiptProps): ReactNode {
+  const words = useWords();
+  const { t } = words;
+  const { owes } = stateOf(report);
+  const told =
+    busy && owes
+      ? ({ icon: 'loader', title: t(`report.busy.${owes}`) } as const)
+      : { icon: ICONS[report.status], ...outcomeText(report.status, words) };
   return (
-    <Notice testID={`receipt-${state}`} icon={busy ? 'loader' : ICONS[state]} {...told}>
-      {undoFailed && state === 'SENT' && (
-        <Text variant="small" bold>
-          {t('report.undoFailed')}
-        </Text>
-      )}
-      {saveFailed && state === 'QUEUED' && (
+    <Notice testID="receipt" {...told}>
+      {saveFailed && owes && (
         <Text variant="small" bold>
           {t('app.saveFailed')}
         </Text>
       )}
-      {undo && <Button icon="corner-up-left" label={t('report.undo')} disabled={undoing} onPress={undo} />}
+      {undo && <Button icon="corner-up-left" label={t('report.undo')} onPress={undo} />}
     </Notice>
   );
+}
+
+/** What became of this device's reports. */
+export function ReportReceipts({ receipts }: { receipts: readonly ReceiptProps[] }): ReactNode {
+  return receipts.map((receipt) => <ReportReceipt key={receipt.report.id} {...receipt} />);
 }
