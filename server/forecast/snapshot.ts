@@ -9,7 +9,7 @@ import {
   type SourceStatus,
 } from '../../src/config/model.ts';
 import { FORECAST_RULES } from '../../src/config/rules.ts';
-import { ageMs } from '../../src/utils/time/age.ts';
+import { ageMs, isFresh } from '../../src/utils/time/age.ts';
 import { addDays } from '../../src/utils/time/calendar.ts';
 import { islandDate } from '../../src/utils/time/island-time.ts';
 import { inSightingWindow } from '../sources/inaturalist.ts';
@@ -68,7 +68,7 @@ export function forecastHealth(sources: Sources, now: Date): ForecastHealth {
   const lastDate = addDays(islandDate(now), FORECAST_RULES.daysAhead);
   const usable = Map.groupBy(
     completeDays(sources, now).filter(
-      (day) => day.date <= lastDate && ageMs(day.fetchedAt, now) <= FORECAST_RULES.maxAgeMs,
+      (day) => day.date <= lastDate && isFresh(day.fetchedAt, FORECAST_RULES.maxAgeMs, now),
     ),
     (day) => day.cellId,
   );

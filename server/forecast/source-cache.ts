@@ -1,33 +1,37 @@
 import type { DatabaseSync } from 'node:sqlite';
 
-import { HOUR_MS, MINUTE_MS } from '../../src/config/durations.ts';
+import type { GenericSchema } from 'valibot';
+
+import { MINUTE_MS } from '../../src/config/durations.ts';
 import type { IsoTime, Source, SourceStatus } from '../../src/config/model.ts';
-import { FORECAST_RULES } from '../../src/config/rules.ts';
-import { ageMs } from '../../src/utils/time/age.ts';
+import { CLOCK_TOLERANCE_MS, FORECAST_RULES } from '../../src/config/rules.ts';
+import { isAhead, isFresh } from '../../src/utils/time/age.ts';
 import { type Clock, type Log, messageOf } from '../context.ts';
 import { UnreachableError } from '../sources/provider-client.ts';
+import { loadState, NEVER_FETCHED, type SourceState, storeState } from './source-state.ts';
 
-// Even if every failed call used its full share, these waits keep 100 cells within 10,000 calls a day.
+// Even if every failed call used its full share, these waits keep 90 cells within 10,000 calls a day.
 const FIRST_RETRY_MS = 2 * MINUTE_MS;
-const LONGEST_RETRY_MS = HOUR_MS;
+const LONGEST_RETRY_MS = 30 * MINUTE_MS;
 const UNREACHABLE_RETRY_MS = MINUTE_MS;
+
+interface Fetched<Item> {
+  /** What to keep from now on. */
+  items: Item[];
+  /** Makes the fetch count as failed, though its items are kept. */
+  problem?: string;
+  /** Rows that a good reply lacked, which are asked for again as soon as after a failure. */
+  missing?: number;
+}
 
 export interface SourceAdapter<Item> {
   name: Source;
   /** Changes with the settings or the cells, which makes the source due at once. */
   requestDigest: string;
-  /** Gives what to keep from now on. With a `problem`, the items are kept but the fetch counts as failed. */
-  fetch: (stored: readonly Item[], now: Date) => Promise<{ items: Item[]; problem?: string }>;
-}
-
-/** Stored as JSON in the `sources` table, so a change here needs a migration. */
-interface SourceState<Item> {
-  items: Item[];
-  fetchedAt: IsoTime | null;
-  lastError: string | null;
-  failures: number;
-  nextAttemptMs: number;
-  requestDigest: string;
+  itemSchema: GenericSchema<unknown, Item>;
+  /** Whether the items' age is told by this server's clock, and not by a date of the provider's. */
+  stampedHere: boolean;
+  fetch: (stored: readonly Item[], now: Date) => Promise<Fetched<Item>>;
 }
 
 export interface SourceCacheContext {
@@ -40,7 +44,8 @@ export interface SourceCacheContext {
 
 /** One source's last good data and its timetable. Both outlive a restart, so a crash loop costs no quota. */
 export class SourceCache<Item> {
-  #state: SourceState<Item>;
+  #state: SourceState<Item> = NEVER_FETCHED;
+  #checkedAt: IsoTime | null = null;
   #loggedError: string | null = null;
   readonly #adapter: SourceAdapter<Item>;
   readonly #context: SourceCacheContext;
@@ -48,10 +53,11 @@ export class SourceCache<Item> {
   constructor(adapter: SourceAdapter<Item>, context: SourceCacheContext) {
     this.#adapter = adapter;
     this.#context = context;
-    const row = context.database.prepare('SELECT state_json FROM sources WHERE name = ?').get(adapter.name);
-    this.#state = row
-      ? JSON.parse(String(row.state_json))
-      : { items: [], fetchedAt: null, lastError: null, failures: 0, nextAttemptMs: 0, requestDigest: '' };
+    try {
+      this.#state = loadState(context.database, adapter.name, adapter.itemSchema);
+    } catch {
+      context.log(`The stored ${adapter.name} data cannot be read, and will be fetched again.`);
+    }
   }
 
   get state(): Readonly<SourceState<Item>> {
@@ -60,21 +66,38 @@ export class SourceCache<Item> {
 
   status(now: Date): SourceStatus {
     const { fetchedAt, lastError } = this.#state;
-    const stale = lastError !== null || !fetchedAt || ageMs(fetchedAt, now) > FORECAST_RULES.staleAfterMs;
-    return { fetchedAt, stale };
+    return { fetchedAt, stale: lastError !== null || !isFresh(fetchedAt, FORECAST_RULES.staleAfterMs, now) };
   }
 
   async refresh(force: boolean): Promise<void> {
     const now = this.#context.now();
     if (this.#context.stopped.aborted) return;
+    if (this.#clockWentBack(now)) this.#forgetStamps();
+    this.#checkedAt = now.toISOString();
     if (force || this.#isDue(now)) await this.#attempt(now);
     this.#logNewError();
   }
 
   #isDue(now: Date): boolean {
-    const waitMs = this.#state.nextAttemptMs - now.getTime();
-    const clockWentBack = waitMs > FORECAST_RULES.refreshEveryMs + MINUTE_MS;
-    return waitMs <= 0 || clockWentBack || this.#state.requestDigest !== this.#adapter.requestDigest;
+    const { failures, lastError, nextAttemptMs, requestDigest } = this.#state;
+    const waitMs = nextAttemptMs - now.getTime();
+    const longestWaitMs = failures > 0 || lastError ? LONGEST_RETRY_MS : FORECAST_RULES.refreshEveryMs;
+    const setByAnotherClock = waitMs > longestWaitMs + CLOCK_TOLERANCE_MS;
+    return waitMs <= 0 || setByAnotherClock || requestDigest !== this.#adapter.requestDigest;
+  }
+
+  /** The stored time shows a correction that was made while the server was stopped. */
+  #clockWentBack(now: Date): boolean {
+    return [this.#checkedAt, this.#state.fetchedAt].some((time) => time && isAhead(time, now));
+  }
+
+  /** Left alone, what a fast clock stamped would pass for newer than it is. */
+  #forgetStamps(): void {
+    const { name, stampedHere } = this.#adapter;
+    this.#context.log(
+      `The clock was set back, so the ${name} data is of unknown age and will be fetched again.`,
+    );
+    this.#save({ fetchedAt: null, nextAttemptMs: 0, ...(stampedHere && { items: [] }) });
   }
 
   async #attempt(now: Date): Promise<void> {
@@ -85,11 +108,16 @@ export class SourceCache<Item> {
     this.#save({ requestDigest, failures: before.failures + 1, nextAttemptMs: now.getTime() + retryMs });
 
     try {
-      const { items, problem } = await this.#adapter.fetch(before.items, now);
+      const { items, problem, missing } = await this.#adapter.fetch(before.items, now);
       if (problem) return this.#save({ items, lastError: problem });
-      const nextAttemptMs = now.getTime() + FORECAST_RULES.refreshEveryMs;
-      this.#save({ items, fetchedAt: now.toISOString(), lastError: null, failures: 0, nextAttemptMs });
-      this.#context.log(`Fetched ${name}: ${items.length} records.`);
+      const settled = !missing && {
+        failures: 0,
+        nextAttemptMs: now.getTime() + FORECAST_RULES.refreshEveryMs,
+      };
+      this.#save({ items, fetchedAt: now.toISOString(), lastError: null, ...settled });
+      this.#context.log(
+        `Fetched ${name}: ${items.length} records${missing ? `, ${missing} not in the reply` : ''}.`,
+      );
     } catch (error) {
       // A call cut short by a clean stop says nothing about the provider.
       if (this.#context.stopped.aborted) return this.#save(before);
@@ -115,9 +143,7 @@ export class SourceCache<Item> {
     this.#state = { ...this.#state, ...change };
     this.#context.onChange();
     try {
-      this.#context.database
-        .prepare('INSERT OR REPLACE INTO sources VALUES (?, ?)')
-        .run(this.#adapter.name, JSON.stringify(this.#state));
+      storeState(this.#context.database, this.#adapter.name, this.#state);
     } catch (error) {
       this.#context.log(`Could not store ${this.#adapter.name} in the database: ${messageOf(error)}.`);
     }

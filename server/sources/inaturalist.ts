@@ -47,24 +47,30 @@ export function inSightingWindow(sightings: readonly Sighting[], today: IsoDate)
 }
 
 const PageSchema = v.object({ results: v.array(v.unknown()) });
-const RecordSchema = v.object({ id: v.pipe(v.number(), v.safeInteger()), quality_grade: v.string() });
+
+/** What any record that answers the query has, whether or not it is kept. */
+const RecordSchema = v.object({
+  id: v.pipe(v.number(), v.safeInteger()),
+  observed_on: IsoDateSchema,
+  location: v.pipe(v.string(), v.regex(/^-?\d+(\.\d+)?, ?-?\d+(\.\d+)?$/)),
+  quality_grade: v.picklist(['research', 'needs_id', 'casual']),
+  taxon: v.object({
+    id: v.number(),
+    name: v.pipe(v.string(), v.nonEmpty(), v.maxLength(100)),
+    ancestor_ids: v.pipe(v.array(v.number()), v.nonEmpty()),
+  }),
+  photos: v.pipe(v.array(v.unknown()), v.nonEmpty()),
+});
 
 // The API ignores a filter that it cannot read, so each one is applied again here.
 const VerifiedJellyfishSchema = v.object({
   ...RecordSchema.entries,
   quality_grade: v.literal('research'),
-  observed_on: IsoDateSchema,
-  location: v.pipe(v.string(), v.regex(/^-?\d+(\.\d+)?, ?-?\d+(\.\d+)?$/)),
   obscured: v.nullish(v.literal(false)),
   captive: v.nullish(v.literal(false)),
   public_positional_accuracy: v.nullish(v.pipe(v.number(), v.maxValue(MAX_VAGUENESS_M))),
-  photos: v.pipe(v.array(v.unknown()), v.nonEmpty()),
   taxon: v.pipe(
-    v.object({
-      id: v.number(),
-      name: v.pipe(v.string(), v.nonEmpty(), v.maxLength(100)),
-      ancestor_ids: v.nullish(v.array(v.number()), []),
-    }),
+    RecordSchema.entries.taxon,
     v.check((taxon) => JELLYFISH_TAXA.some((id) => id === taxon.id || taxon.ancestor_ids.includes(id))),
   ),
 });

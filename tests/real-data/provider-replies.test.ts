@@ -98,7 +98,6 @@ const OBSERVATIONS = [
   ['inat-v1-research-null-accuracy', [0]],
   ['inat-v1-page-1-of-3', [0]],
   ['inat-v1-obscured', []],
-  ['inat-v1-no-location', []],
   ['inat-v1-empty', []],
 ];
 
@@ -117,8 +116,18 @@ test.each(OBSERVATIONS)('%s holds no jellyfish, and is read rightly once it does
   );
 });
 
+const UNREADABLE = [['inat-v1-no-location']];
+
+test.each(UNREADABLE)('%s is a failed fetch, and not a week without jellyfish', async (name) => {
+  await expect(sightingsIn(recorded(name), '2026-08-10')).rejects.toThrow(
+    'no record in the reply can be read',
+  );
+});
+
 test('no recorded reply is left out above', () => {
-  const named = [...READABLE, ...NOT_ASKED_FOR, ...ERRORS, ...OBSERVATIONS].map(([name]) => `${name}.json`);
+  const named = [...READABLE, ...NOT_ASKED_FOR, ...ERRORS, ...OBSERVATIONS, ...UNREADABLE].map(
+    ([name]) => `${name}.json`,
+  );
   expect(named.sort()).toEqual(
     readdirSync(FOLDER)
       .filter((file) => file.endsWith('.json'))

@@ -8,6 +8,7 @@ const { lat, lon } = BEACH_BY_ID.get('es-trenc');
 const SEEN = { lat, lon, observedOn: '2026-08-09', taxon: 'Pelagia noctiluca' };
 const record = (id, fields) => ({ ...observationRecord(SEEN, id), ...fields });
 const withRecords = (...results) => scenario({ answers: { sightings: answerWith({ results }) } });
+const allWith = (fields) => answerWith({ results: [record(1, fields), record(2, fields)] });
 const ids = async (api) => (await api.forecast()).sightings.map((sighting) => sighting.id);
 
 test('asks for a week of open, research-grade jellyfish photos around the island', async () => {
@@ -96,6 +97,11 @@ test('when full pages of old records keep coming, paging stops and the source is
   expect((await api.forecast()).sources.sightings.stale).toBe(true);
 });
 
+test('a page of whole records that are all left out is a success', async () => {
+  const { api } = await withRecords(record(1, { obscured: true }), record(2, { quality_grade: 'needs_id' }));
+  expect(await api.forecast()).toMatchObject({ sightings: [], sources: { sightings: { stale: false } } });
+});
+
 test('an empty page is a success and replaces the list', async () => {
   const sightings = [SEEN];
   const { api, server } = await scenario({ sightings });
@@ -111,6 +117,14 @@ test.each([
     /500: Elastic/,
   ],
   ['records without their fields', answerWith({ results: [{ uuid: 'a' }] }), /no record .* can be read/],
+  ...['id', 'observed_on', 'location', 'quality_grade', 'taxon', 'photos'].flatMap((field) =>
+    [undefined, null, []].map((value) => [
+      `records whose ${field} is ${JSON.stringify(value)}`,
+      allWith({ [field]: value }),
+      /no record/,
+    ]),
+  ),
+  ['taxa without ancestors', allWith({ taxon: { id: 256089, name: SEEN.taxon } }), /no record/],
   ['no list of results', answerWith({ total_results: 0 }), /at results/],
 ])('after %s the last good list goes on ageing', async (_, answer, lastError) => {
   const { api, server, providers, advance } = await scenario({ sightings: [SEEN] });

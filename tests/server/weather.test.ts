@@ -12,10 +12,12 @@ const NO_READINGS = ['NONE', 'NONE', 'NONE', 'NONE'];
 const weatherWith = (change) => (cell, date) => ({ ...MILD_WEATHER, ...change(cell, date) });
 
 /** The stand-in's wind reply, as changed by `edit`. */
-const editedWind = (edit) => (response, url) =>
-  answerWith(edit(answerWeather('wind', url.searchParams, () => MILD_WEATHER, new Date(START)).body))(
-    response,
-  );
+const editedWind =
+  (edit, madeAt = START) =>
+  (response, url) =>
+    answerWith(edit(answerWeather('wind', url.searchParams, () => MILD_WEATHER, new Date(madeAt)).body))(
+      response,
+    );
 
 test('asks once for every cell, in island days and metric units, at sea', async () => {
   const { callsTo } = await scenario({ providerSettings: { contact: 'ops@forecast.example' } });
@@ -80,10 +82,31 @@ test.each([
   ['a null direction', { windKmh: 14, windFromDeg: null }],
   ['a negative speed', { windKmh: -1 }],
   ['a filler for a direction', { waveFromDeg: -999 }],
+  ['a flat sea on all five days', { waveM: 0, waveFromDeg: 0 }],
+  ['wind over 250 km/h', { windKmh: 250.1 }],
+  ['waves over 20 m', { waveM: 20.01 }],
   ['a speed in quotes', { windKmh: '14' }],
 ])('%s gives no reading', async (_, values) => {
   const { levels } = await scenario({ weather: weatherWith((cell) => cell.id === beach.cellId && values) });
   expect(await levels()).toEqual(NO_READINGS);
+});
+
+test('a single flat day, a windless week and the highest plausible values are kept', async () => {
+  const { api } = await scenario({
+    weather: weatherWith((cell, date) => ({
+      windKmh: cell.id === beach.cellId ? 0 : 250,
+      waveM: date === '2026-08-10' ? 0 : 20,
+    })),
+  });
+  expect((await api.forecast()).days).toHaveLength(CELLS.length * 5);
+});
+
+test('a reply that starts yesterday is read', async () => {
+  const { levels } = await scenario({
+    start: '2026-08-11T08:00:00Z',
+    answers: { wind: editedWind((body) => body) },
+  });
+  expect(await levels()).not.toContain('NONE');
 });
 
 test.each([
@@ -109,25 +132,34 @@ test.each([
   ['locations out of order', editedWind((body) => body.reverse()), /another order/],
   ['another unit', editedWind((body) => JSON.stringify(body).replaceAll('km/h', 'm/s')), /daily_units/],
   ['a short column', editedWind((body) => JSON.stringify(body).replace('[10,', '[')), /at 0.daily$/],
-  ['only old dates', editedWind((body) => JSON.stringify(body).replaceAll('2026-', '2025-')), /no value/],
+  [
+    'only old dates',
+    editedWind((body) => JSON.stringify(body).replaceAll('2026-', '2025-')),
+    /starts before/,
+  ],
+  ['a start two days ago', editedWind((body) => body, '2026-08-08T08:00Z'), /starts before 2026-08-09/],
+  ['only later dates', editedWind((body) => body, '2026-08-20T08:00Z'), /no value/],
   ['an oversized body', answerWith(' '.repeat(5 * 2 ** 20)), /over 4 MB/],
-  ['no answer', () => {}, /no complete reply within 2 s/],
-])('%s makes the source stale and leaves the last good rows', async (_, answer, lastError) => {
-  const { api, server, providers, advance } = await scenario({ providerSettings: { timeoutMs: 2000 } });
-  const before = await api.forecast();
-  providers.answers.wind = answer;
-  advance(3 * HOUR_MS);
-  await server.tick();
+  ['no answer', () => {}, /no complete reply within 0.5 s/, 500],
+])(
+  '%s makes the source stale and leaves the last good rows',
+  async (_, answer, lastError, timeoutMs = 10_000) => {
+    const { api, server, providers, advance } = await scenario({ providerSettings: { timeoutMs } });
+    const before = await api.forecast();
+    providers.answers.wind = answer;
+    advance(3 * HOUR_MS);
+    await server.tick();
 
-  const after = await api.forecast();
-  expect(after.days).toEqual(before.days);
-  expect(after.sources).toEqual({
-    wind: { fetchedAt: START, stale: true },
-    waves: { fetchedAt: '2026-08-10T11:00:00.000Z', stale: false },
-    sightings: { fetchedAt: '2026-08-10T11:00:00.000Z', stale: false },
-  });
-  expect((await api.health()).sources.wind.lastError).toMatch(lastError);
-});
+    const after = await api.forecast();
+    expect(after.days).toEqual(before.days);
+    expect(after.sources).toEqual({
+      wind: { fetchedAt: START, stale: true },
+      waves: { fetchedAt: '2026-08-10T11:00:00.000Z', stale: false },
+      sightings: { fetchedAt: '2026-08-10T11:00:00.000Z', stale: false },
+    });
+    expect((await api.health()).sources.wind.lastError).toMatch(lastError);
+  },
+);
 
 test('a row that goes missing stays with its own date, and ages out by itself', async () => {
   let gap = false;
