@@ -51,7 +51,7 @@ export function createService(options: ServiceOptions): Service {
     now,
     log,
   };
-  const forecaster = new Forecaster(database, options.providers, now, log);
+  const forecaster = new Forecaster(options.providers, storage);
   const sweeper = new Sweeper(storage);
   const context = { ...options, ...storage, forecaster, intake: new Intake(storage) };
 

@@ -1,12 +1,9 @@
-import type { DatabaseSync } from 'node:sqlite';
-
 import type { Sighting } from '../../src/config/model.ts';
-import type { Clock, Log } from '../context.ts';
 import type { ProviderSettings } from '../settings.ts';
 import type { WeatherDay } from '../sources/open-meteo.ts';
 import { createProviderClient } from '../sources/provider-client.ts';
 import { sightingsAdapter, weatherAdapter } from './adapters.ts';
-import { SourceCache } from './source-cache.ts';
+import { SourceCache, type SourceCacheContext } from './source-cache.ts';
 
 export interface Sources {
   wind: SourceCache<WeatherDay>;
@@ -22,10 +19,10 @@ export class Forecaster {
   #running: Promise<unknown> | null = null;
   readonly #stop = new AbortController();
 
-  constructor(database: DatabaseSync, settings: ProviderSettings, now: Clock, log: Log) {
+  constructor(settings: ProviderSettings, storage: Omit<SourceCacheContext, 'stopped' | 'onChange'>) {
     const stopped = this.#stop.signal;
     const getJson = createProviderClient(settings, stopped);
-    const context = { database, now, log, stopped, onChange: () => this.revision++ };
+    const context = { ...storage, stopped, onChange: () => this.revision++ };
     this.sources = {
       wind: new SourceCache(weatherAdapter('wind', settings, getJson), context),
       waves: new SourceCache(weatherAdapter('waves', settings, getJson), context),

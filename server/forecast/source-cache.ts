@@ -7,6 +7,7 @@ import type { IsoTime, Source, SourceStatus } from '../../src/config/model.ts';
 import { CLOCK_TOLERANCE_MS, FORECAST_RULES } from '../../src/config/rules.ts';
 import { isAhead, isFresh } from '../../src/utils/time/age.ts';
 import { type Clock, type Log, messageOf } from '../context.ts';
+import type { DatabaseHealth } from '../database-health.ts';
 import { UnreachableError } from '../sources/provider-client.ts';
 import { loadState, NEVER_FETCHED, type SourceState, storeState } from './source-state.ts';
 
@@ -36,6 +37,7 @@ export interface SourceAdapter<Item> {
 
 export interface SourceCacheContext {
   database: DatabaseSync;
+  databaseHealth: DatabaseHealth;
   now: Clock;
   log: Log;
   stopped: AbortSignal;
@@ -145,6 +147,7 @@ export class SourceCache<Item> {
     try {
       storeState(this.#context.database, this.#adapter.name, this.#state);
     } catch (error) {
+      this.#context.databaseHealth.failed(error);
       this.#context.log(`Could not store ${this.#adapter.name} in the database: ${messageOf(error)}.`);
     }
   }

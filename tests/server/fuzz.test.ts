@@ -12,7 +12,7 @@ import { REPORT_TYPES } from '../../src/config/model.ts';
 import { outlooksFor } from '../../src/utils/reading/outlook.ts';
 import { apiClient, newReport, SECRET } from '../support/api-client.ts';
 import { afterThisTest, scenario, START, tempFolder } from '../support/scenario.ts';
-import { SERVER_COMMAND, spawnServer } from '../support/server-process.ts';
+import { serverCommand, spawnServer } from '../support/server-process.ts';
 
 const seed = 20_260_810;
 const rubbish = fc.oneof(fc.jsonValue({ maxDepth: 2 }), fc.constantFrom(undefined, null, '', -1, 1e308, '1'));
@@ -34,7 +34,7 @@ const damaged = (good) =>
   fc.tuple(fc.constantFrom(...pathsIn(good)), rubbish).map(([path, bad]) => replaced(good, path, bad));
 
 test('no request gets a 5xx or ends the real server', async () => {
-  const server = spawnServer([...SERVER_COMMAND, '--demo'], { env: { DATA_DIR: tempFolder() } });
+  const server = spawnServer([...serverCommand(), '--demo'], { env: { DATA_DIR: tempFolder() } });
   afterThisTest(server.stop);
   const api = apiClient(await server.ready());
   const segment = fc.oneof(

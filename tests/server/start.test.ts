@@ -6,10 +6,10 @@ import { readSettings } from '../../server/settings.ts';
 import { BEACH_BY_ID } from '../../src/config/beaches.ts';
 import { apiClient, newReport } from '../support/api-client.ts';
 import { afterThisTest, scenario, tempFolder } from '../support/scenario.ts';
-import { SERVER_COMMAND, spawnServer } from '../support/server-process.ts';
+import { serverCommand, spawnServer } from '../support/server-process.ts';
 
 function start(env, ...flags) {
-  const server = spawnServer([...SERVER_COMMAND, ...flags], { env: { DATA_DIR: tempFolder(), ...env } });
+  const server = spawnServer([...serverCommand(), ...flags], { env: { DATA_DIR: tempFolder(), ...env } });
   afterThisTest(server.stop);
   return server;
 }

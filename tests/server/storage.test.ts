@@ -2,8 +2,9 @@ import { readdirSync, readFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { DatabaseSync } from 'node:sqlite';
 
-import { HOUR_MS, MINUTE_MS } from '../../src/config/durations.ts';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../src/config/durations.ts';
 import { newReport, SECRET } from '../support/api-client.ts';
+import { rowsOf } from '../support/database-file.ts';
 import { scenario, START, tempFolder } from '../support/scenario.ts';
 
 async function onDisk() {
@@ -24,13 +25,8 @@ test('a stored report holds nothing about its sender', async () => {
 
   expect(reply.headers.get('set-cookie')).toBeNull();
   for (const trace of ['TellTale', '203.0.113.9', '127.0.0.1', SECRET]) expect(bytes()).not.toContain(trace);
-  const database = new DatabaseSync(databaseFile);
-  expect(
-    database
-      .prepare('SELECT * FROM reports')
-      .all()
-      .map((row) => ({ ...row })),
-  ).toEqual([
+  expect(rowsOf(databaseFile, 'SELECT * FROM marks')).toEqual([{ beach_id: 'es-trenc', date: '2026-08-10' }]);
+  expect(rowsOf(databaseFile, 'SELECT * FROM reports')).toEqual([
     {
       id: report.id,
       beach_id: 'es-trenc',
@@ -40,10 +36,9 @@ test('a stored report holds nothing about its sender', async () => {
       delete_secret_hash: report.deleteSecretHash,
     },
   ]);
-  database.close();
 });
 
-test('the hash leaves the disk after 10 minutes, and the report after 48 h', async () => {
+test('the hash leaves the disk after 10 minutes, the report after 48 h and its mark after a week', async () => {
   const { api, server, advance, bytes } = await onDisk();
   const report = newReport();
   await api.post(report);
@@ -56,6 +51,9 @@ test('the hash leaves the disk after 10 minutes, and the report after 48 h', asy
   expect(await onDiskAfter(10 * MINUTE_MS)).toEqual([true, true]);
   expect(await onDiskAfter(1)).toEqual([false, true]);
   expect(await onDiskAfter(48 * HOUR_MS - 10 * MINUTE_MS)).toEqual([false, false]);
+  expect(bytes()).toContain('es-trenc');
+  await onDiskAfter(6 * DAY_MS);
+  expect(bytes()).not.toContain('es-trenc');
 });
 
 test('a fresh forecast is served even when it cannot be stored', async () => {
@@ -63,7 +61,7 @@ test('a fresh forecast is served even when it cannot be stored', async () => {
   const rival = new DatabaseSync(databaseFile);
   rival.exec('BEGIN IMMEDIATE');
   advance(3 * HOUR_MS);
-  await server.tick();
+  await server.refresh();
   rival.close();
 
   expect((await api.forecast()).sources.wind).toEqual({

@@ -1,5 +1,7 @@
 import { fork } from 'node:child_process';
 
+import { bundled } from './bundle.ts';
+
 /**
  * The real server in a child process, started from the project's root. It keeps its `url` across resets.
  *
@@ -11,7 +13,7 @@ import { fork } from 'node:child_process';
  * - `sample`, `marks` and `switches` as in test-server.ts.
  */
 export async function forkTestServer(options = {}) {
-  const child = fork('tests/support/test-server-process.ts', { execArgv: [] });
+  const child = fork(bundled('tests/support/test-server-process.ts'), { execArgv: [] });
   const waiting = new Map();
   let lastId = 0;
 

@@ -1,8 +1,15 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { readFileSync } from 'node:fs';
 import { setTimeout as sleep } from 'node:timers/promises';
 
-export const SERVER_COMMAND = [process.execPath, 'server/main.ts', '--api-only'];
+import { bundled } from './bundle.ts';
+
+/** The API, with the heap limits that the installed command gives it. */
+export function serverCommand() {
+  const heapLimits = readFileSync('bin/jellyfish-beach-forecast.js', 'utf8').match(/--max-[\w-]+=\d+/g);
+  return [process.execPath, ...heapLimits, bundled('server/main.ts'), '--api-only'];
+}
 
 export function providerVariables(urls) {
   return { WIND_URL: urls.wind, WAVES_URL: urls.waves, SIGHTINGS_URL: urls.sightings };
