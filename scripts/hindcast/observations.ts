@@ -2,7 +2,9 @@ import { join } from 'node:path';
 
 import type { Beach, ForecastDay, IsoDate } from '../../src/config/model.ts';
 import { haversineKm } from '../../src/utils/geo/distance.ts';
-import { date, identifier, number, orMissing, readTable } from './table.ts';
+import { identifier, number, orMissing } from './columns.ts';
+import { date } from './date-column.ts';
+import { readTable } from './table.ts';
 
 /** Barcelona's Raval weather station, whose wind stands for every beach within reach. */
 const STATION = { lat: 41.3839, lon: 2.16775 };
@@ -60,13 +62,16 @@ function readWeather(folder: string): Map<IsoDate, ForecastDay> {
   return weather;
 }
 
-/** Every observation at a beach that has a bearing. */
+/** Every observation at a beach that has a bearing, sorted so that a seed picks the same ones from any file order. */
 export function readBeachDays(folder: string): BeachDay[] {
   const beaches = readBeaches(folder);
   const weather = readWeather(folder);
   const columns = { date, beach_id: identifier, level: number(0, 3), pelagia: number(0, 3) };
+  const rows = readTable(join(folder, 'beach-days-2023.csv'), columns, ['date', 'beach_id']).sort(
+    (first, second) => (first.date + first.beach_id < second.date + second.beach_id ? -1 : 1),
+  );
 
-  return readTable(join(folder, 'beach-days-2023.csv'), columns, ['date', 'beach_id']).flatMap((row) => {
+  return rows.flatMap((row) => {
     const beach = beaches.get(row.beach_id);
     if (beach === undefined)
       throw new Error(`beach-days-2023.csv: beach_id ${row.beach_id} is not in beaches.csv.`);

@@ -4,52 +4,42 @@ import { basename } from 'node:path';
 import { parse, type Info } from 'csv-parse/sync';
 import * as v from 'valibot';
 
-/** Data frames write the id 3 as 3.0. */
-export const identifier = v.pipe(
-  v.string(),
-  v.nonEmpty('an id'),
-  v.transform((cell) => cell.replace(/^(\d+)[.,]0$/, '$1')),
-);
+import type { Column } from './columns.ts';
 
-export const date = v.pipe(
-  v.string(),
-  v.check(
-    (cell) => new Date(`${cell}T00:00Z`).toJSON()?.slice(0, 10) === cell,
-    'a date written like 2023-07-31',
-  ),
-);
+/** Spreadsheets that write decimal commas separate by semicolons. */
+const DELIMITERS = [',', ';', '\t', '|'];
 
-export function number(min: number, max: number): v.GenericSchema<string, number> {
-  const expected = `a number from ${min} to ${max}`;
-  return v.pipe(
-    v.string(),
-    v.regex(/^[+-]?\d*[.,]?\d+(e[+-]?\d+)?$/i, expected),
-    v.transform((cell) => Number(cell.replace(',', '.'))),
-    v.minValue(min, expected),
-    v.maxValue(max, expected),
-  );
+const plainName = (heading: string): string => heading.toLowerCase().replace(/[^a-z0-9]/g, '');
+
+/** The line that names most of the columns, and what parts them. A title or `sep=;` may stand above it. */
+function findHeader(
+  lines: readonly string[],
+  names: readonly string[],
+): { above: number; delimiter: string } {
+  let best = { above: 0, delimiter: ',', named: 0 };
+  for (let above = 0; above < lines.length && best.named < names.length; above++) {
+    for (const delimiter of DELIMITERS) {
+      const headings = lines[above]!.split(delimiter).map(plainName);
+      const named = names.filter((name) => headings.includes(plainName(name))).length;
+      if (named > best.named) best = { above, delimiter, named };
+    }
+  }
+  return best;
 }
 
-/** An empty cell is missing, never zero. */
-export function orMissing(schema: v.GenericSchema<string, number>): v.GenericSchema<string, number | null> {
-  return v.pipe(
-    v.string(),
-    v.transform((cell) => cell || null),
-    v.nullable(schema),
-  );
-}
-
-function recordsOf(file: string): { record: string[]; info: Info }[] {
-  const content = readFileSync(file, 'utf8');
+/** The header and all below it. */
+function recordsOf(file: string, names: readonly string[]): { record: string[]; info: Info }[] {
+  const lines = readFileSync(file, 'utf8').split(/\r\n|\n|\r/);
+  const { above, delimiter } = findHeader(lines, names);
   try {
-    return parse(content, {
+    // The lines above are emptied and not cut, so that messages give the file's own line numbers.
+    return parse(lines.fill('', 0, above).join('\n'), {
       bom: true,
-      // Spreadsheets that write decimal commas separate by semicolons.
-      delimiter: [';', '\t'].find((mark) => content.split('\n', 1)[0]!.includes(mark)) ?? ',',
-      record_delimiter: ['\r\n', '\n', '\r'],
+      delimiter,
       info: true,
       trim: true,
       relax_column_count: true,
+      relax_quotes: true,
       skip_records_with_empty_values: true,
     }) as never;
   } catch (error) {
@@ -58,42 +48,43 @@ function recordsOf(file: string): { record: string[]; info: Info }[] {
 }
 
 /** The rows of a CSV file. No two may agree in all of the `unique` columns. */
-export function readTable<Columns extends v.ObjectEntries>(
+export function readTable<Row>(
   file: string,
-  columns: Columns,
-  unique: (keyof Columns & string)[],
-): v.InferOutput<v.ObjectSchema<Columns, undefined>>[] {
-  const [first, ...records] = recordsOf(file);
-  const header = (first?.record ?? []).map((name) => name.toLowerCase().replace(/[ -]/g, '_'));
-  const unclear = Object.keys(columns).filter(
-    (name) => header.filter((found) => found === name).length !== 1,
-  );
+  columns: { [Name in keyof Row]: Column<Row[Name]> },
+  unique: (keyof NoInfer<Row> & string)[],
+): Row[] {
+  const names = Object.keys(columns) as (keyof Row & string)[];
+  const [first, ...records] = recordsOf(file, names);
+  const header = (first?.record ?? []).map(plainName);
+  const unclear = names.filter((name) => header.filter((found) => found === plainName(name)).length !== 1);
   if (unclear.length > 0) {
     throw new Error(
-      `${basename(file)}: the first line must name each of these columns once: ${unclear.join(', ')}. ` +
-        'Save the file as CSV in UTF-8, with nothing above the column names.',
+      `${basename(file)}: one line must name each of these columns once: ${unclear.join(', ')}. ` +
+        'Save the file as CSV in UTF-8.',
     );
   }
 
-  const schema = v.object(columns);
+  const readers = names.map((name) => {
+    const place = header.indexOf(plainName(name));
+    const cells = records.map(({ record }) => (record[place] ?? '').trim());
+    return { name, cells, schema: columns[name](cells) };
+  });
   const lineOfKey = new Map<string, number>();
-  return records.map(({ record, info }) => {
+  return records.map(({ record, info }, index) => {
     const fault = (problem: string) => new Error(`${basename(file)}, line ${info.lines}: ${problem}.`);
     if (record.length !== header.length)
       throw fault(`${record.length} values under ${header.length} column names`);
 
-    const cells = Object.fromEntries(header.map((name, index) => [name, record[index]!.trim()]));
-    const result = v.safeParse(schema, cells);
-    if (!result.success) {
-      const column = v.getDotPath(result.issues[0])!;
-      throw fault(`${column} is "${cells[column]}", expected ${result.issues[0].message}`);
+    const row = {} as Row;
+    for (const { name, cells, schema } of readers) {
+      const result = v.safeParse(schema, cells[index]);
+      if (!result.success) throw fault(`${name} is "${cells[index]}", expected ${result.issues[0].message}`);
+      row[name] = result.output;
     }
 
-    const key = unique
-      .map((name) => `${name} ${(result.output as Record<string, unknown>)[name]}`)
-      .join(' and ');
+    const key = unique.map((name) => `${name} ${row[name]}`).join(' and ');
     if (lineOfKey.has(key)) throw fault(`${key} is already on line ${lineOfKey.get(key)}`);
     lineOfKey.set(key, info.lines);
-    return result.output;
+    return row;
   });
 }
