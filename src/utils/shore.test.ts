@@ -2,8 +2,8 @@ import * as fc from 'fast-check';
 
 import { at, coasts, longBeach, naiveKm } from '../../tests/support/coast.ts';
 import { BEACHES } from '../config/beaches.ts';
-import { beachesWithin } from './geo/beaches-within.ts';
 import { nearestBeaches } from './geo/nearest-beaches.ts';
+import { neighboursAmong } from './geo/neighbours.ts';
 import { kmBetweenBeaches, kmToBeach } from './shore.ts';
 
 const BAY = longBeach('bay', [0, 0], [0, 4], [3, 4]);
@@ -44,14 +44,12 @@ test('distances agree with trial and error to within 2 m', async () => {
   await fc.assert(property, { seed: 22, numRuns: 30 });
 });
 
-test.each([0.5, 3, 25])('the search within %d km finds what measuring every beach does', (withinKm) => {
-  const search = beachesWithin(BEACHES, withinKm);
-  for (const from of BEACHES.filter((_beach, index) => index % 7 === 0)) {
-    const measured = BEACHES.filter((beach) => kmBetweenBeaches(from, beach) <= withinKm);
-    expect(
-      search(from)
-        .map(({ beach }) => beach.id)
-        .sort(),
-    ).toEqual(measured.map(({ id }) => id).sort());
+test.each([0.5, 3, 25])('the neighbours within %d km are those that measuring every beach finds', (km) => {
+  const neighbours = neighboursAmong(BEACHES, km);
+  for (let index = 0; index < BEACHES.length; index += 5) {
+    const measured = [...BEACHES.keys()].filter(
+      (other) => kmBetweenBeaches(BEACHES[index], BEACHES[other]) <= km,
+    );
+    expect(neighbours[index].toSorted((first, second) => first - second)).toEqual(measured);
   }
 });

@@ -7,28 +7,34 @@ export interface BeachExtent extends Point {
 }
 
 /** Found on a flat map around `point`, which picks the same spot as the globe does for lines this short. */
-function nearestOnLine(line: readonly Point[], point: Point): Point {
-  const lonScale = Math.cos(point.lat * RADIANS_PER_DEGREE);
-  let nearest = line[0]!;
-  let least = Infinity;
+function nearestOnLine(line: readonly Point[], { lat, lon }: Point): Point {
+  const lonScale = Math.cos(lat * RADIANS_PER_DEGREE);
+  let fromEast = (line[0]!.lon - lon) * lonScale;
+  let fromNorth = line[0]!.lat - lat;
+  let nearestEast = fromEast;
+  let nearestNorth = fromNorth;
+  let least = fromEast * fromEast + fromNorth * fromNorth;
   for (let index = 1; index < line.length; index++) {
-    const from = line[index - 1]!;
-    const to = line[index]!;
-    const east = (from.lon - point.lon) * lonScale;
-    const north = from.lat - point.lat;
-    const runEast = (to.lon - from.lon) * lonScale;
-    const runNorth = to.lat - from.lat;
-    const along = -(east * runEast + north * runNorth) / (runEast * runEast + runNorth * runNorth || 1);
-    const share = along < 0 ? 0 : along > 1 ? 1 : along;
-    const gapEast = east + share * runEast;
-    const gapNorth = north + share * runNorth;
-    const squared = gapEast * gapEast + gapNorth * gapNorth;
+    const toEast = (line[index]!.lon - lon) * lonScale;
+    const toNorth = line[index]!.lat - lat;
+    const runEast = toEast - fromEast;
+    const runNorth = toNorth - fromNorth;
+    const leadsCloser = fromEast * runEast + fromNorth * runNorth < 0;
+    fromEast = toEast;
+    fromNorth = toNorth;
+    if (!leadsCloser) continue;
+
+    const overshoot = toEast * runEast + toNorth * runNorth;
+    const back = overshoot > 0 ? overshoot / (runEast * runEast + runNorth * runNorth) : 0;
+    const east = toEast - back * runEast;
+    const north = toNorth - back * runNorth;
+    const squared = east * east + north * north;
     if (squared >= least) continue;
     least = squared;
-    nearest =
-      share === 1 ? to : { lat: from.lat + share * runNorth, lon: from.lon + share * (to.lon - from.lon) };
+    nearestEast = east;
+    nearestNorth = north;
   }
-  return nearest;
+  return { lat: lat + nearestNorth, lon: lon + nearestEast / lonScale };
 }
 
 export function kmToBeach(beach: BeachExtent, point: Point): number {

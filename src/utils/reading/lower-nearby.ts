@@ -1,7 +1,8 @@
 import type { Beach, Level, Reading, ReasonParams, SeenNearby } from '../../config/model.ts';
 import { LOWER_NEARBY_RULES } from '../../config/rules.ts';
-import { beachesWithin } from '../geo/beaches-within.ts';
 import type { BeachAtDistance } from '../geo/nearest-beaches.ts';
+import { boxed, isWithin } from '../geo/neighbours.ts';
+import { kmBetweenBeaches } from '../shore.ts';
 
 export interface IslandReadings {
   outlooks: ReadonlyMap<string, readonly Reading[]>;
@@ -40,19 +41,24 @@ export function lowerNearbyFor(
   { outlooks, seenNearby }: IslandReadings,
 ): (BeachAtDistance[] | null)[] {
   const { withinKm, clearOfRedFlagKm, offers } = LOWER_NEARBY_RULES;
-  const suitable = beaches.filter(
-    ({ id, access }) => id !== beach.id && access !== 'HARD' && !seenNearby.has(id),
-  );
-  const inReach = beachesWithin(suitable, withinKm)(beach).sort(easiestThenNearest);
+  const suitable = beaches
+    .filter(({ id, access }) => id !== beach.id && access !== 'HARD' && !seenNearby.has(id))
+    .map(boxed)
+    .filter(isWithin(withinKm, boxed(beach)));
+  const inReach = suitable
+    .map((other) => ({ beach: other.beach, km: kmBetweenBeaches(beach, other.beach) }))
+    .sort(easiestThenNearest);
 
-  // A red flag is mostly for surf, which the next cove shares; and nobody has checked an all-clear.
-  const redFlagsNear = beachesWithin(
-    beaches.filter(({ id }) => todaysReport(outlooks.get(id))?.type === 'FLAG_RED'),
-    clearOfRedFlagKm,
+  // A red flag may be for surf, which the next cove shares; and nobody has checked an all-clear.
+  const nearRedFlag = new Set(
+    beaches
+      .filter(({ id }) => todaysReport(outlooks.get(id))?.type === 'FLAG_RED')
+      .flatMap((flagged) => suitable.filter(isWithin(clearOfRedFlagKm, boxed(flagged))))
+      .map((other) => other.beach),
   );
   const inReachToday = inReach.filter(
     ({ beach: other }) =>
-      todaysReport(outlooks.get(other.id))?.effect !== 'LOWERED' && redFlagsNear(other).length === 0,
+      !nearRedFlag.has(other) && todaysReport(outlooks.get(other.id))?.effect !== 'LOWERED',
   );
 
   return outlooks.get(beach.id)!.map(({ level }, day) => {

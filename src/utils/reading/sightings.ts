@@ -4,7 +4,7 @@ import { daysBetween } from '../time/calendar.ts';
 import { haversineKm, KM_PER_DEGREE, RADIANS_PER_DEGREE } from '../geo/distance.ts';
 import { stingRank } from './taxa.ts';
 
-const rules = SCORE_RULES.sighting;
+const { withinKm, withinDays, basePoints, lossPerKm, lossPerDay, maxPoints } = SCORE_RULES.sighting;
 
 interface RecentSighting extends Point {
   id: string;
@@ -34,11 +34,8 @@ function recentSightings(sightings: readonly Sighting[], today: IsoDate): Recent
   const stings = new Map<string, number>();
   for (const { id, lat, lon, taxon, observedOn, verified } of sightings) {
     const daysAgo = daysBetween(observedOn, today);
-    if (!verified || !(daysAgo >= 0 && daysAgo <= rules.withinDays)) continue;
-    const reachKm = Math.min(
-      rules.withinKm,
-      (rules.basePoints - rules.lossPerDay * daysAgo) / rules.lossPerKm,
-    );
+    if (!verified || !(daysAgo >= 0 && daysAgo <= withinDays)) continue;
+    const reachKm = Math.min(withinKm, (basePoints - lossPerDay * daysAgo) / lossPerKm);
     const latReach = (reachKm * REACH_MARGIN) / KM_PER_DEGREE;
     const lonReach = latReach / Math.cos(lat * RADIANS_PER_DEGREE);
     const [south, north, west, east] = [lat - latReach, lat + latReach, lon - lonReach, lon + lonReach];
@@ -62,65 +59,71 @@ export function indexSightings(sightings: readonly Sighting[], today: IsoDate): 
   return bands;
 }
 
-/** The sightings that add points to one beach on one day. */
-interface Tally {
-  points: number;
-  count: number;
-  strongest: NamedSighting;
-  strongestPoints: number;
-  strongestSting: number;
-  /** Of those with the worst sting, the strongest. */
-  worst: NamedSighting;
-  worstPoints: number;
-  worstSting: number;
+/** A sighting as it bears on one beach. */
+interface NearSighting extends NamedSighting {
+  sting: number;
+  /** What it would add on the day that it was made. */
+  freshPoints: number;
 }
 
-function reasonOf(tally: Tally): Reason<'SIGHTING'> {
-  const { taxon, km, daysAgo } = tally.strongest;
-  const params: ReasonParams['SIGHTING'] = { taxon, km, daysAgo, others: tally.count - 1 };
-  if (tally.worstSting > tally.strongestSting) params.worse = tally.worst;
-  return { kind: 'SIGHTING', points: Math.min(rules.maxPoints, tally.points), params };
+function sightingsNear(beach: Point, index: SightingIndex): NearSighting[] {
+  const { lat, lon } = beach;
+  const inBand = index.get(bandOf(lat)) ?? [];
+  const near: NearSighting[] = [];
+  for (let place = 0; place < inBand.length; place++) {
+    const sighting = inBand[place]!;
+    if (lon < sighting.west || lon > sighting.east) continue;
+    const km = haversineKm(beach, sighting);
+    const { taxon, daysAgo, sting } = sighting;
+    const freshPoints = basePoints - lossPerKm * km;
+    if (km <= withinKm && freshPoints > lossPerDay * daysAgo)
+      near.push({ taxon, km, daysAgo, sting, freshPoints });
+  }
+  return near;
+}
+
+function reasonOn(daysAhead: number, near: readonly NearSighting[]): Reason<'SIGHTING'> | undefined {
+  let sum = 0;
+  let count = 0;
+  let strongest: NearSighting | undefined;
+  let strongestPoints = 0;
+  // Of those with the worst sting, the strongest.
+  let worst: NearSighting | undefined;
+  let worstPoints = 0;
+  for (let place = 0; place < near.length; place++) {
+    const sighting = near[place]!;
+    const age = sighting.daysAgo + daysAhead;
+    if (age > withinDays) continue;
+    const points = sighting.freshPoints - lossPerDay * age;
+    if (points <= 0) continue;
+    sum += points;
+    count++;
+    if (points > strongestPoints) {
+      strongest = sighting;
+      strongestPoints = points;
+    }
+    if (!worst || sighting.sting > worst.sting || (sighting.sting === worst.sting && points > worstPoints)) {
+      worst = sighting;
+      worstPoints = points;
+    }
+  }
+  if (!strongest || !worst) return undefined;
+
+  const { taxon, km, daysAgo } = strongest;
+  const params: ReasonParams['SIGHTING'] = { taxon, km, daysAgo, others: count - 1 };
+  if (worst.sting > strongest.sting)
+    params.worse = { taxon: worst.taxon, km: worst.km, daysAgo: worst.daysAgo };
+  return { kind: 'SIGHTING', points: sum < maxPoints ? sum : maxPoints, params };
 }
 
 /** One reason for each day from today, up to the last on which a sighting adds points. */
-export function sightingReasons(beach: Point, index: SightingIndex): (Reason<'SIGHTING'> | undefined)[] {
-  const { lat, lon } = beach;
-  const { withinKm, withinDays, basePoints, lossPerKm, lossPerDay } = rules;
-  const tallies: Tally[] = [];
-
-  for (const sighting of index.get(bandOf(lat)) ?? []) {
-    if (lon < sighting.west || lon > sighting.east) continue;
-    const km = haversineKm(beach, sighting);
-    if (km > withinKm) continue;
-    const { taxon, daysAgo, sting } = sighting;
-    const named = { taxon, km, daysAgo };
-    const lastDay = Math.min(FORECAST_RULES.daysAhead, withinDays - daysAgo);
-    for (let day = 0; day <= lastDay; day++) {
-      const points = basePoints - lossPerKm * km - lossPerDay * (daysAgo + day);
-      if (points <= 0) break;
-      const tally = (tallies[day] ??= {
-        points: 0,
-        count: 0,
-        strongest: named,
-        strongestPoints: points,
-        strongestSting: sting,
-        worst: named,
-        worstPoints: points,
-        worstSting: sting,
-      });
-      tally.points += points;
-      tally.count++;
-      if (points > tally.strongestPoints) {
-        tally.strongest = named;
-        tally.strongestPoints = points;
-        tally.strongestSting = sting;
-      }
-      if (sting > tally.worstSting || (sting === tally.worstSting && points > tally.worstPoints)) {
-        tally.worst = named;
-        tally.worstPoints = points;
-        tally.worstSting = sting;
-      }
-    }
+export function sightingReasons(beach: Point, index: SightingIndex): Reason<'SIGHTING'>[] {
+  const near = sightingsNear(beach, index);
+  const reasons: Reason<'SIGHTING'>[] = [];
+  for (let ahead = 0; ahead <= FORECAST_RULES.daysAhead; ahead++) {
+    const reason = reasonOn(ahead, near);
+    if (!reason) break;
+    reasons.push(reason);
   }
-  return tallies.map(reasonOf);
+  return reasons;
 }
