@@ -19,6 +19,7 @@ import { search } from './search.ts';
 import { seen } from './seen.ts';
 import { settings } from './settings.ts';
 import { sighting } from './sighting.ts';
+import { trust } from './trust.ts';
 
 // eslint-disable-next-line @typescript-eslint/explicit-module-boundary-types -- the texts are the type
 export function catalogueIn(language: Language) {
@@ -43,6 +44,7 @@ export function catalogueIn(language: Language) {
     ...seen[language],
     ...settings[language],
     ...sighting[language],
+    ...trust[language],
   };
 }
 

@@ -30,12 +30,14 @@ export const method = inFourLanguages({
         title: 'Reports from the beach come first',
         text: 'A red flag, a jellyfish flag or a jellyfish reported in the last {{hours}} hours makes today Elevated. Two or more “No jellyfish” reports, with no warning, lower today’s level by one step.',
       },
-      trust: {
-        title: 'How far to trust it',
-        rough:
-          'Treat it as a rough guide. We checked the score against one summer of beach records from Catalonia, not Mallorca, and without waves. With plenty of nearby sightings, higher levels did mean jellyfish more often. Without them it was only a little better than chance, and sightings around Mallorca are likely to be few.',
-        coarse: 'Weather models cannot see a single cove or its currents.',
-        allYear: 'Jellyfish occur all year, also on Low days.',
+      score: 'The score',
+      seen: {
+        title: 'Jellyfish reported nearby',
+        text: 'Jellyfish reports from beaches within {{km}} km are shown beside the reading for {{days}} days. They are not verified, and add no points.',
+      },
+      lower: {
+        title: 'Lower nearby',
+        text: 'We suggest up to {{offers}} beaches within {{km}} km. We leave out those near a recent jellyfish report, those known to be hard to reach and, for today, those near a red flag.',
       },
     },
   },
@@ -68,12 +70,14 @@ export const method = inFourLanguages({
         title: 'Meldungen vom Strand gehen vor',
         text: 'Wurde in den letzten {{hours}} Stunden eine rote Flagge, die Quallenflagge oder eine Qualle gemeldet, gilt heute „Erhöht“. Mindestens zwei Meldungen „Keine Quallen“ ohne Warnung senken die heutige Einschätzung um eine Stufe.',
       },
-      trust: {
-        title: 'Wie verlässlich ist das?',
-        rough:
-          'Nimm es als grobe Orientierung. Wir haben die Punkte mit den Strandmeldungen eines Sommers verglichen, aus Katalonien statt Mallorca und ohne Wellen. Bei vielen Sichtungen in der Nähe gab es auf höheren Stufen tatsächlich öfter Quallen. Ohne Sichtungen war die Prognose nur wenig besser als der Zufall, und rund um Mallorca dürfte es nur wenige geben.',
-        coarse: 'Wettermodelle erfassen weder eine einzelne Bucht noch ihre Strömungen.',
-        allYear: 'Quallen kommen das ganze Jahr vor, auch an Tagen mit der Stufe „Gering“.',
+      score: 'Die Punkte',
+      seen: {
+        title: 'Quallen in der Nähe gemeldet',
+        text: 'Meldungen über Quallen an Stränden im Umkreis von {{km}} km stehen {{days}} Tage lang neben der Prognose. Sie sind unbestätigt und geben keine Punkte.',
+      },
+      lower: {
+        title: 'In der Nähe geringer',
+        text: 'Wir schlagen bis zu {{offers}} Strände im Umkreis von {{km}} km vor. Ausgelassen sind Strände nahe einer neueren Quallenmeldung, solche, die als schwer erreichbar gelten, und für heute solche nahe einer roten Flagge.',
       },
     },
   },
@@ -106,12 +110,14 @@ export const method = inFourLanguages({
         title: 'Los avisos desde la playa van primero',
         text: 'Un aviso de bandera roja, de bandera de medusas o de medusas vistas en las últimas {{hours}} horas pone el nivel de hoy en Elevado. Dos o más avisos de «Sin medusas», sin ninguna alerta, lo bajan un escalón.',
       },
-      trust: {
-        title: 'Hasta qué punto fiarse',
-        rough:
-          'Tómalo como una orientación. Comparamos la puntuación con un verano de registros de playas de Cataluña, no de Mallorca, y sin oleaje. Con muchos avistamientos cercanos, los niveles más altos coincidieron más a menudo con medusas. Sin ellos fue solo un poco mejor que el azar, y es probable que en Mallorca haya pocos.',
-        coarse: 'Los modelos meteorológicos no distinguen una cala concreta ni sus corrientes.',
-        allYear: 'Hay medusas todo el año, también en días de nivel Bajo.',
+      score: 'La puntuación',
+      seen: {
+        title: 'Avisos de medusas cerca',
+        text: 'Los avisos de medusas de playas en un radio de {{km}} km se muestran junto a la previsión durante {{days}} días. No están verificados y no suman puntos.',
+      },
+      lower: {
+        title: 'Cerca y con menos riesgo',
+        text: 'Sugerimos hasta {{offers}} playas en un radio de {{km}} km. Omitimos las cercanas a un aviso reciente de medusas, las que constan como de difícil acceso y, para hoy, las cercanas a una bandera roja.',
       },
     },
   },
@@ -144,12 +150,14 @@ export const method = inFourLanguages({
         title: 'Els avisos des de la platja van primer',
         text: "Un avís de bandera vermella, de bandera de meduses o de meduses vistes en les darreres {{hours}} hores posa el nivell d'avui a Elevat. Dos o més avisos de «Sense meduses», sense cap alerta, el fan baixar un graó.",
       },
-      trust: {
-        title: "Fins a quin punt te'n pots fiar",
-        rough:
-          "Pren-t'ho com una orientació. Vam comparar la puntuació amb un estiu de registres de platges de Catalunya, no de Mallorca, i sense onatge. Amb molts albiraments propers, els nivells més alts van coincidir més sovint amb meduses. Sense albiraments va ser només una mica millor que l'atzar, i és probable que a Mallorca n'hi hagi pocs.",
-        coarse: 'Els models meteorològics no distingeixen una cala concreta ni els seus corrents.',
-        allYear: "Hi ha meduses tot l'any, també els dies de nivell Baix.",
+      score: 'La puntuació',
+      seen: {
+        title: 'Avisos de meduses a prop',
+        text: 'Els avisos de meduses de platges en un radi de {{km}} km es mostren al costat de la previsió durant {{days}} dies. No estan verificats i no sumen punts.',
+      },
+      lower: {
+        title: 'A prop i amb menys risc',
+        text: 'Suggerim fins a {{offers}} platges en un radi de {{km}} km. Ometem les properes a un avís recent de meduses, les que consten com de difícil accés i, per a avui, les properes a una bandera vermella.',
       },
     },
   },
