@@ -15,11 +15,11 @@ export interface DataStatus {
   loading: boolean;
   /** The last request for the forecast failed. */
   unreachable: boolean;
-  wind?: Check;
-  waves?: Check;
+  wind: Check;
+  waves: Check;
   sightings: Check;
   reports: Check;
-  marks?: Check;
+  marks: Check;
 }
 
 export type Check = 'checked' | 'checking' | 'unchecked';

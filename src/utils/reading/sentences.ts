@@ -69,13 +69,20 @@ function sightingSentences(strongest: ReasonParams['SIGHTING'], read: ReadDay, w
   ]);
 }
 
+type Told = Pick<ReasonParams['REPORT'], 'type' | 'minutesAgo'>;
+
+/** The reports that one reason tells of, a red flag first. */
+export function reportsTold(report: ReasonParams['REPORT']): Told[] {
+  return report.jellyfish ? [report, report.jellyfish] : [report];
+}
+
+export function reportSentence({ type, minutesAgo }: Told, words: Words): string {
+  return words.t(`reason.report.${type}`, { age: formatAge(minutesAgo, words) });
+}
+
 /** What was reported, without what that does to the level. */
 export function reportedText(report: ReasonParams['REPORT'], words: Words): string {
-  return joinTexts(
-    [report, report.jellyfish].map(
-      (told) => told && words.t(`reason.report.${told.type}`, { age: formatAge(told.minutesAgo, words) }),
-    ),
-  );
+  return joinTexts(reportsTold(report).map((told) => reportSentence(told, words)));
 }
 
 /** One of a reading's reasons, in whole sentences. */

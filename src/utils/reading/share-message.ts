@@ -1,23 +1,23 @@
-import type { Beach, Reading, SeenNearby } from '../../config/model.ts';
+import type { Beach } from '../../config/model.ts';
 import { beachName, formatDatedMoment, formatSpokenDay, joinTexts } from '../text/format.ts';
 import type { Words } from '../text/words.ts';
 import { addDays } from '../time/calendar.ts';
 import { type DataStatus, finalCaveatText, forecastAt, sampleText } from './data-status.ts';
+import type { IslandReadings } from './lower-nearby.ts';
 import { onDateText } from './past-day.ts';
 import { seenText } from './seen-text.ts';
 import { meaningText } from './sentences.ts';
 import { forecastAloneText } from './summary.ts';
 
-export interface SharedReading {
-  beach: Beach;
-  today: Reading;
-  seen: SeenNearby | undefined;
-  status: DataStatus;
-}
-
 /** It may be read on any day, so every time in it is a date, and it keeps the reading's warnings and caveats. */
-export function shareMessage({ beach, today, seen, status }: SharedReading, words: Words): string {
+export function shareMessage(
+  beach: Beach,
+  { outlooks, seenNearby, status }: IslandReadings & { status: DataStatus },
+  words: Words,
+): string {
   const { t } = words;
+  const today = outlooks.get(beach.id)![0]!;
+  const seen = seenNearby.get(beach.id);
   const datedAt = forecastAt(today);
   const lines = [
     sampleText(status, words),

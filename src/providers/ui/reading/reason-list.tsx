@@ -20,9 +20,7 @@ export function ReasonList({ lines }: { lines: readonly ExplanationLine[] }): Re
           style={layout.topRow}
         >
           <ReasonIcon kind={line.reason?.kind} />
-          <Text bold={line.reason?.kind === 'REPORT'} style={layout.fill}>
-            {line.text}
-          </Text>
+          <Text style={layout.fill}>{line.text}</Text>
           {line.points && <Text bold>{line.points}</Text>}
         </View>
       ))}

@@ -9,19 +9,19 @@ import { ReportIcon } from '../reports/report-icon';
 import type { Reading, ReasonParams, SeenNearby } from '@/config/model';
 import { pastDayText } from '@/utils/reading/past-day';
 import { seenText } from '@/utils/reading/seen-text';
-import { reportedText } from '@/utils/reading/sentences';
+import { reportSentence, reportsTold } from '@/utils/reading/sentences';
 
 /** The reports that set today's level. */
 export function ReportedHere({ report }: { report: ReasonParams['REPORT'] }): ReactNode {
   const words = useWords();
-  return (
-    <View style={layout.topRow}>
-      <ReportIcon type={report.type} />
+  return reportsTold(report).map((told) => (
+    <View key={told.type} style={layout.topRow}>
+      <ReportIcon type={told.type} />
       <Text bold style={layout.fill}>
-        {reportedText(report, words)}
+        {reportSentence(told, words)}
       </Text>
     </View>
-  );
+  ));
 }
 
 interface NearbyProps {

@@ -29,7 +29,7 @@ export function ShoreDrawing({ sketch: { land, beach, spot, widthM }, facingDeg,
   return (
     <Svg width="100%" height="100%" viewBox={`0 0 ${BOX} ${BOX}`}>
       <G transform={`translate(${spot[0] * BOX} ${spot[1] * BOX}) rotate(${facingDeg})`}>
-        <Path d={fanPath(BOX * 1.5)} fill={palette.accent} opacity={0.13} />
+        <Path d={fanPath(BOX * 1.5)} fill={palette.accent} opacity={0.22} />
       </G>
       <G fill="none" strokeLinecap="round" strokeLinejoin="round">
         <Path

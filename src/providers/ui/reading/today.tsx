@@ -8,21 +8,16 @@ import type { Refresh } from '../base/screen';
 import type { Reading, SeenNearby } from '@/config/model';
 import { type DataStatus, forecastAt, usualDating } from '@/utils/reading/data-status';
 
-interface Props extends Refresh {
+interface Props {
   outlook: readonly Reading[];
   seen: SeenNearby | undefined;
   status: DataStatus;
+  refresh: Refresh;
   onShowLower: () => void;
 }
 
 /** Today's card, between the notices that hold for all four days. */
-export const Today = memo(function Today({
-  outlook,
-  seen,
-  status,
-  onShowLower,
-  ...refresh
-}: Props): ReactNode {
+export const Today = memo(function Today({ outlook, seen, status, onShowLower, refresh }: Props): ReactNode {
   const today = outlook[0]!;
   const savedAt = status.unreachable && (forecastAt(today) ?? usualDating(outlook)?.at);
   return (
