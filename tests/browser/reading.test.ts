@@ -22,7 +22,7 @@ test('check 1: search works offline on a fresh install', async () => {
 test('check 2: onshore wind and the season are explained', async () => {
   const page = await (await island()).phone(BEACH);
   await page.seeLevel('Watch');
-  await page.see('Reading dated 09:40');
+  await page.see('Reading dated today, 09:40');
   expect(await why(page)).toMatch(
     /14 km\/h from the east[^]*August is peak|August is peak[^]*14 km\/h from the east/,
   );
@@ -71,7 +71,7 @@ test('the cache shows before any answer, then says it is saved, then too old', a
   server.switches.delayMs = 60_000;
   await page.reload();
   await page.seeLevel('Watch');
-  await page.see('Saved data from 09:40');
+  await page.see('Saved data from today, 09:40');
   server.switches.offline = true;
   await pass(24 * 60 + 1);
   await page.seeLevel('No reading');
@@ -91,7 +91,7 @@ test.each(['UTC', 'America/New_York', 'Pacific/Auckland'])(
   async (timezoneId) => {
     const { phone, pass } = await island({ at: '2026-08-09T21:58Z' });
     const page = await phone(BEACH, { timezoneId });
-    await page.see('Reading dated 23:58');
+    await page.see('Reading dated today, 23:58');
     await pass(4);
     await page.see('Jellyfish likelihood today, Mon 10 Aug');
     await page.see('Reading dated Sun 9 Aug, 23:58');
@@ -103,5 +103,5 @@ test('an unknown beach leads back to the map', async () => {
   const page = await (await island()).phone('/beach/atlantis');
   await page.see('We don’t know this beach');
   await page.tapButton('Go to the map');
-  await page.see('Updated 09:40');
+  await page.see('Updated today, 09:40');
 });

@@ -1,14 +1,5 @@
 import { useLocalSearchParams } from 'expo-router';
-import {
-  createContext,
-  memo,
-  type ReactNode,
-  type RefObject,
-  use,
-  useCallback,
-  useDeferredValue,
-  useRef,
-} from 'react';
+import { createContext, memo, type ReactNode, use, useCallback, useDeferredValue, useRef } from 'react';
 import { View, type ViewInstance } from 'react-native';
 
 import { BEACH_BY_ID, currentBeachId } from '@/config/beaches';
@@ -111,21 +102,17 @@ const BeachPage = memo(function BeachPage({ beach, onReport }: Props & { onRepor
         </>
       }
     >
-      <Body beach={beach} refresh={refresh} page={page} />
+      <Body beach={beach} refresh={refresh} scrollTo={(view) => page.current?.scrollTo(view)} />
     </Page>
   );
 });
 
 // Each part below takes its own data, so that a change in one leaves the rest of the page alone.
 
-function Body({
-  beach,
-  refresh,
-  page,
-}: Props & { refresh: Refresh; page: RefObject<PageHandle | null> }): ReactNode {
+function Body({ beach, refresh, scrollTo }: Props & PageHandle & { refresh: Refresh }): ReactNode {
   const { outlooks, seenNearby, status } = useReadings();
   const lower = useRef<ViewInstance>(null);
-  const showLower = useCallback(() => page.current?.scrollTo(lower.current), [page]);
+  const showLower = useCallback(() => scrollTo(lower.current), [scrollTo]);
   // False for the first paint, which then holds only what is above the fold.
   const whole = useDeferredValue(true, false);
   const outlook = outlooks.get(beach.id)!;

@@ -121,7 +121,7 @@ export const beach = inFourLanguages({
       copyByHand: 'Copia aquest text per compartir-lo:',
       apart: 'a {{distance}}',
       adjoining: 'just al costat',
-      directions: 'Com arribar-hi',
+      directions: 'Ruta',
       directionsFailed: "No s'ha pogut obrir cap app de mapes.",
     },
     faces: {

@@ -8,6 +8,7 @@ export const reading = inFourLanguages({
       WATCH: 'Jellyfish could reach this beach, so check the water carefully before you swim.',
       ELEVATED: 'Jellyfish are more likely here, so ask a lifeguard or choose another beach.',
       NONE: 'We cannot tell how likely jellyfish are, so check the flags and the water yourself.',
+      lowButSeen: 'Despite the level, recent reports call for a careful look at the water before you swim.',
       redFlag: 'Do not swim while the red flag is flying.',
     },
     reading: {
@@ -34,6 +35,8 @@ export const reading = inFourLanguages({
       ELEVATED:
         'Hier ist eher mit Quallen zu rechnen: Frag die Badeaufsicht oder wähle einen anderen Strand.',
       NONE: 'Wir können nicht sagen, wie wahrscheinlich Quallen sind: Achte selbst auf die Flaggen und das Wasser.',
+      lowButSeen:
+        'Trotz dieser Stufe gilt wegen neuerer Meldungen: Sieh dir das Wasser vor dem Baden genau an.',
       redFlag: 'Geh nicht ins Wasser, solange die rote Flagge weht.',
     },
     reading: {
@@ -60,6 +63,7 @@ export const reading = inFourLanguages({
       WATCH: 'Podrían llegar medusas a esta playa: revisa bien el agua antes de bañarte.',
       ELEVATED: 'Aquí es más probable que haya medusas: pregunta al socorrista o elige otra playa.',
       NONE: 'No podemos saber si es probable que haya medusas: fíjate en las banderas y en el agua.',
+      lowButSeen: 'A pesar del nivel, hay avisos recientes: revisa bien el agua antes de bañarte.',
       redFlag: 'No te bañes mientras ondee la bandera roja.',
     },
     reading: {
@@ -86,6 +90,7 @@ export const reading = inFourLanguages({
       WATCH: "Podrien arribar meduses a aquesta platja: mira bé l'aigua abans de banyar-te.",
       ELEVATED: 'Aquí és més probable que hi hagi meduses: consulta el socorrista o tria una altra platja.',
       NONE: "No podem saber si és probable que hi hagi meduses: fixa't en les banderes i en l'aigua.",
+      lowButSeen: "Tot i el nivell, hi ha avisos recents: mira bé l'aigua abans de banyar-te.",
       redFlag: 'No et banyis mentre onegi la bandera vermella.',
     },
     reading: {

@@ -2,7 +2,7 @@ import type { Beach, Reading, SeenNearby } from '../../config/model.ts';
 import { beachName, joinTexts } from '../text/format.ts';
 import type { Words } from '../text/words.ts';
 import { type DataStatus, datedText, finalCaveatText } from './data-status.ts';
-import { seenBesides, seenShortText } from './seen-text.ts';
+import { isAlreadyTold, seenShortText } from './seen-text.ts';
 import { summaryText } from './summary.ts';
 
 export interface ArrivalMessage {
@@ -20,8 +20,7 @@ export function arrivalMessage(
 ): ArrivalMessage {
   const { t } = words;
   const summary = summaryText(today, { day: 0 }, words);
-  const marks = seenBesides(today, seen);
-  const nearby = marks && `${seenShortText(marks, beach.id, words)}.`;
+  const nearby = seen && !isAlreadyTold(seen, today) && `${seenShortText(seen, beach.id, words)}.`;
   // A closed notification shows only its start, so reports go before the weather.
   const news = today.reasons[0]?.kind === 'REPORT' ? [summary, nearby] : [nearby, summary];
   const lines = [

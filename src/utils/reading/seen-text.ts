@@ -14,12 +14,11 @@ export function apartText(km: number, words: Words): string {
   return km < ADJOINING_UNDER_KM ? t('beach.adjoining') : t('beach.apart', { distance: formatKm(km, words) });
 }
 
-/** The marks around a beach, unless they only repeat the jellyfish report that sets its level. */
-export function seenBesides(today: Reading, seen: SeenNearby | undefined): SeenNearby | undefined {
-  const report = decidingReport(today);
+/** Whether the newest mark was left by the jellyfish report that the reading already tells of. */
+export function isAlreadyTold(seen: SeenNearby, reading: Reading): boolean {
+  const report = decidingReport(reading);
   const type = (report?.jellyfish ?? report)?.type;
-  const told = type === 'JELLYFISH_SEEN' || type === 'FLAG_JELLYFISH';
-  return told && seen?.days === 1 && seen.beachId === today.beachId ? undefined : seen;
+  return (type === 'JELLYFISH_SEEN' || type === 'FLAG_JELLYFISH') && seen.beachId === reading.beachId;
 }
 
 /** The whole sentence about the marks around the beach `beachId`. `when` is the day of the newest, in words. */
@@ -39,4 +38,17 @@ export function seenText(seen: SeenNearby, beachId: string, when: string, words:
 export function seenShortText(seen: SeenNearby, beachId: string, words: Words, read?: ReadDay): string {
   const when = pastDayText(seen.daysAgo, read, words);
   return capitalise(words.t(`seen.${seen.beachId === beachId ? 'here' : 'nearby'}.short`, { when }));
+}
+
+/** What the marks add to the reading of one of the four days, if anything. */
+export function seenBesideText(
+  seen: SeenNearby,
+  reading: Reading,
+  day: number,
+  words: Words,
+): string | undefined {
+  const { beachId, date } = reading;
+  if (!isAlreadyTold(seen, reading))
+    return seenText(seen, beachId, pastDayText(seen.daysAgo, { date, day }, words), words);
+  return seen.days > 1 ? words.t('seen.earlier', { count: seen.days - 1 }) : undefined;
 }

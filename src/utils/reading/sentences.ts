@@ -1,4 +1,4 @@
-import type { NamedSighting, Reading, Reason, ReasonParams } from '../../config/model.ts';
+import type { NamedSighting, Reading, Reason, ReasonParams, SeenNearby } from '../../config/model.ts';
 import { SCORE_RULES } from '../../config/rules.ts';
 import {
   capitalise,
@@ -129,9 +129,11 @@ export function decidingReport({ reasons: [top] }: Reading): ReasonParams['REPOR
   return top?.kind === 'REPORT' ? top.params : undefined;
 }
 
-export function meaningText(reading: Reading, { t }: Words): string {
+export function meaningText(reading: Reading, { t }: Words, seen?: SeenNearby): string {
   // A red flag may be for surf, so it must not be put into words about jellyfish.
-  return t(decidingReport(reading)?.type === 'FLAG_RED' ? 'meaning.redFlag' : `meaning.${reading.level}`);
+  if (decidingReport(reading)?.type === 'FLAG_RED') return t('meaning.redFlag');
+  // In the hindcast, a Low day with a mark nearby has jellyfish more often than a Watch day: not "less likely".
+  return t(seen && reading.level === 'LOW' ? 'meaning.lowButSeen' : `meaning.${reading.level}`);
 }
 
 export function scoreText(score: number, { t }: Words): string {

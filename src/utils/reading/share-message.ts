@@ -26,7 +26,7 @@ export function shareMessage(
       day: formatSpokenDay(today.date, words),
       level: t(`level.${today.level}`),
     }),
-    meaningText(today, words),
+    meaningText(today, words, seen),
     forecastAloneText(today, words),
     seen &&
       `${seenText(seen, beach.id, onDateText(addDays(today.date, -seen.daysAgo), words), words)} ${t('seen.unverified')}`,

@@ -16,6 +16,7 @@ import type { Reading, SeenNearby } from '@/config/model';
 import { SPACE } from '@/config/theme';
 import { type DataStatus, datedText, gapText, olderText } from '@/utils/reading/data-status';
 import { explain, spokenLine } from '@/utils/reading/explanation';
+import { seenBesideText } from '@/utils/reading/seen-text';
 import { scoreText } from '@/utils/reading/sentences';
 import { summaryText } from '@/utils/reading/summary';
 import { capitalise, formatDay, formatSpokenDay, joinTexts } from '@/utils/text/format';
@@ -49,6 +50,7 @@ export function DayCard({ reading, day, status, seen, offers, onOpen }: Props): 
   const note = expanded
     ? footnoteOn(reading, status, words)
     : joinTexts([summaryText(reading, occasion, words), olderText(reading, status, words)]);
+  const nearby = expanded && seen && seenBesideText(seen, reading, day, words);
   const spoken = [
     `${formatSpokenDay(date, words)}: ${t(`level.${level}`)}.`,
     ...lines.map((reason) => spokenLine(reason, words)),
@@ -79,7 +81,7 @@ export function DayCard({ reading, day, status, seen, offers, onOpen }: Props): 
       </Touchable>
       {expanded && offers && (
         <View style={[styles.part, styles.elsewhere, { borderColor: line }]}>
-          {seen && <ReportedNearby seen={seen} reading={reading} day={day} />}
+          {nearby && <ReportedNearby text={nearby} />}
           <View testID="lower-nearby" style={layout.tight}>
             <Heading level={3}>{t('lower.titleOn', { day: formatDay(date, words) })}</Heading>
             <LowerNearby offers={offers} status={status} onOpen={onOpen} />

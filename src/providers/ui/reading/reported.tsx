@@ -6,9 +6,7 @@ import { Text } from '../base/text';
 import { useWords } from '../base/use-words';
 import { SeenMark } from '../level/seen-mark';
 import { ReportIcon } from '../reports/report-icon';
-import type { Reading, ReasonParams, SeenNearby } from '@/config/model';
-import { pastDayText } from '@/utils/reading/past-day';
-import { seenText } from '@/utils/reading/seen-text';
+import type { ReasonParams } from '@/config/model';
 import { reportSentence, reportsTold } from '@/utils/reading/sentences';
 
 /** The reports that set today's level. */
@@ -24,14 +22,8 @@ export function ReportedHere({ report }: { report: ReasonParams['REPORT'] }): Re
   ));
 }
 
-interface NearbyProps {
-  seen: SeenNearby;
-  /** The reading that it stands beside, and which of the four days that is. */
-  reading: Reading;
-  day: number;
-}
-
-export function ReportedNearby({ seen, reading: { beachId, date }, day }: NearbyProps): ReactNode {
+/** The past week's marks, which are worded as what they are: reports that nobody has checked. */
+export function ReportedNearby({ text }: { text: string }): ReactNode {
   const words = useWords();
   return (
     <View testID="seen-nearby" accessible style={layout.topRow}>
@@ -40,7 +32,7 @@ export function ReportedNearby({ seen, reading: { beachId, date }, day }: Nearby
       </View>
       <View style={layout.fill}>
         <Text variant="small" bold>
-          {seenText(seen, beachId, pastDayText(seen.daysAgo, { date, day }, words), words)}
+          {text}
         </Text>
         <Text variant="small" muted>
           {words.t('seen.unverified')}

@@ -29,13 +29,17 @@ function useShoreSketch(beachId: string): ShoreSketch | null | undefined {
 /** Shows why neighbouring coves differ: which way this one faces, and what comes in from there. */
 export function ShoreFigure({ beach, reasons }: { beach: Beach; reasons: readonly Reason[] }): ReactNode {
   const { t } = useWords();
-  const { sea, line, accent } = usePalette();
+  const { tint, line, accent } = usePalette();
   const sketch = useShoreSketch(beach.id);
   const arrows = arrowsFor(reasons);
   return (
     <View style={[layout.wrap, styles.figure]}>
       {sketch !== null && (
-        <View aria-hidden testID="sketch" style={[styles.frame, { backgroundColor: sea, borderColor: line }]}>
+        <View
+          aria-hidden
+          testID="sketch"
+          style={[styles.frame, { backgroundColor: tint, borderColor: line }]}
+        >
           {sketch && <ShoreDrawing sketch={sketch} facingDeg={beach.facingDeg} arrows={arrows} />}
         </View>
       )}

@@ -15,7 +15,7 @@ import { LevelMark } from '../level/level-mark';
 import type { Reading, SeenNearby } from '@/config/model';
 import { RADIUS, SPACE } from '@/config/theme';
 import { caveatText, type DataStatus, datedText } from '@/utils/reading/data-status';
-import { seenBesides } from '@/utils/reading/seen-text';
+import { seenBesideText } from '@/utils/reading/seen-text';
 import { decidingReport, meaningText, noReasonText, scoreText } from '@/utils/reading/sentences';
 import { forecastAloneText } from '@/utils/reading/summary';
 import { formatDay, formatSpokenDay, joinTexts } from '@/utils/text/format';
@@ -37,9 +37,9 @@ export function TodayCard({ reading, seen, status, refresh, onShowLower }: Props
   const { fill, onFill } = palette.level[level];
 
   const report = decidingReport(reading);
-  const nearby = seenBesides(reading, seen);
+  const nearby = seen && seenBesideText(seen, reading, 0, words);
   const awaited = level === 'NONE' && status.loading;
-  const meaning = awaited ? t('data.loading') : meaningText(reading, words);
+  const meaning = awaited ? t('data.loading') : meaningText(reading, words, seen);
   const caveat = !awaited && caveatText(status, words);
   const forecast =
     score === null
@@ -74,7 +74,7 @@ export function TodayCard({ reading, seen, status, refresh, onShowLower }: Props
       {(report || nearby) && (
         <View style={[styles.reported, { backgroundColor: palette.surface }]}>
           {report && <ReportedHere report={report} />}
-          {nearby && <ReportedNearby seen={nearby} reading={reading} day={0} />}
+          {nearby && <ReportedNearby text={nearby} />}
         </View>
       )}
       {level === 'ELEVATED' && (
