@@ -1,7 +1,8 @@
 import * as fc from 'fast-check';
 
 import { BEACHES } from '../config/beaches.ts';
-import { searchBeaches } from './search.ts';
+import { PLACES } from '../config/places.ts';
+import { searchBeaches, searchPlaces } from './search.ts';
 
 const ids = (query) => searchBeaches(query).map((beach) => beach.id);
 const plain = (text) => text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
@@ -50,6 +51,31 @@ test.each([
   ['cala py', 'cala-pi'],
   ['cala mitjana arta', 'cala-mitjana-arta'],
   ['felanitx cala mitjana', 'cala-mitjana-felanitx'],
+  ['cala millor mallorca', 'cala-millor'],
+  ['cala pi mallorca', 'cala-pi'],
+  ['Cala Vinas, Mallorca, Spain', 'cala-vinyes'],
+  ['es trench mallorca', 'es-trenc'],
+  ['es trenc mallor', 'es-trenc'],
+  ['Strand es trench malor', 'es-trenc'],
+  ['Sta. Ponsa', 'santa-ponca'],
+  ['Mondrago-Buchten', 'cala-mondrago'],
+  ['Alcudiabucht', 'platja-d-alcudia'],
+  ['Naturstrand Es Trenc', 'es-trenc'],
+  ['Spiaggia Es Trenc', 'es-trenc'],
+  ['cala trenk', 'es-trenc'],
+  ['cala miyor', 'cala-millor'],
+  ['Cala Santa Ponça', 'santa-ponca'],
+  ['Es Caló, Artà', 'es-calo-arta'],
+  ['Es Caló (Pollensa)', 'es-calo-pollenca'],
+  ["Cala Egos (Cala d'Or)", 'cala-egos-santanyi'],
+  ['Caló de ses Dones', 'cala-d-or'],
+  ['Arenal de Canyamel', 'canyamel'],
+  ['calo dse moro', 'calo-des-moro'],
+  ['Son Moro', 'cala-millor'],
+  ['Playa del Toro', 'el-toro'],
+  ['Ballermann 6', 'platja-de-palma'],
+  ['Playa de Muro, Alcudia', 'platja-de-muro'],
+  ['Cala Agulla, 07580 Capdepera, Illes Balears', 'cala-agulla'],
 ])('%j finds %s first', (query, id) => {
   expect(ids(query)[0]).toBe(id);
 });
@@ -64,10 +90,17 @@ test.each([
   expect(ids(query).slice(0, 3)).toContain(id);
 });
 
-test.each(['zzz', 'barcelona', 'cala xyz', 'constructor', 'пляж', '???', 'x'.repeat(100_000)])(
-  'query %# finds nothing',
-  (query) => expect(ids(query)).toEqual([]),
-);
+test.each([
+  'zzz',
+  'barcelona',
+  'cala xyz',
+  'Cala Mitjana, Menorca',
+  'Bondi beach',
+  'constructor',
+  'пляж',
+  '???',
+  'x'.repeat(100_000),
+])('query %# finds nothing', (query) => expect(ids(query)).toEqual([]));
 
 test.each(['', '   '])('%j lists every beach in name order', (query) => {
   expect(searchBeaches(query)).toEqual(BEACHES);
@@ -100,6 +133,61 @@ test('every name finds its beach first, in every language', () => {
   expect(missed).toEqual([]);
 });
 
+const EXTRAS =
+  `Mallorca|Majorca|Majorque|Maiorca|Balearic Islands|Balearen|Islas Baleares|Illes Balears|Îles Baléares
+Isole Baleari|Spain|Spanien|España|Espanya|Espagne|Spagna|Spanje|beach|Strand|Strände|playa|platja|plage|spiaggia
+bay|Bucht|bahía|badia|baie|baia|baai|jellyfish|Quallen|medusas|meduses|méduses|meduse|kwallen`.split(/[|\n]/);
+const someExtras = fc.array(fc.constantFrom(...EXTRAS), { maxLength: 2 });
+
+test('every name is in the first three among words for the island, a beach or jellyfish', async () => {
+  const separators = fc.constantFrom(' ', ', ', '-', ' (');
+  for (const [seed, { id, name }] of BEACHES.entries()) {
+    const isFound = (before, after, separator) =>
+      ids([...before, name, ...after].join(separator))
+        .slice(0, 3)
+        .includes(id);
+    await fc.assert(fc.property(someExtras, someExtras, separators, isFound), { seed, numRuns: 8 });
+  }
+});
+
+test.each([
+  ['Pollensa', 'Pollença'],
+  ['Andrach', 'Andratx'],
+  ['Bañalbufar', 'Banyalbufar'],
+  ['Deyá', 'Deià'],
+  ['Felanich', 'Felanitx'],
+  ['Lluchmayor', 'Llucmajor'],
+  ['Santañy', 'Santanyí'],
+  ['San Lorenzo del Cardezar', 'Sant Llorenç des Cardassar'],
+  ['Santa Margarita', 'Santa Margalida'],
+  ['Las Salinas', 'Ses Salines'],
+  ['Campos del Puerto', 'Campos'],
+  ['Palma de Mallorca', 'Palma'],
+])('%s finds every beach of %s', (query, town) => {
+  const beaches = BEACHES.filter(({ municipality }) => municipality === town);
+  expect(beaches).not.toEqual([]);
+  expect(searchBeaches(query)).toEqual(expect.arrayContaining(beaches));
+});
+
+test('every place is found first by its name', () => {
+  expect(PLACES.filter((place) => searchPlaces(plain(place.name))[0] !== place)).toEqual([]);
+});
+
+test.each([
+  ['Paguera', 'Peguera'],
+  ['cala ratjada', 'Cala Rajada'],
+  ['Puerto de Alcudia', 'Port d’Alcúdia'],
+  ['playa de palma', 'Platja de Palma'],
+  ['Palma de Mallorca', 'Palma'],
+  ['El Arenal', 'S’Arenal'],
+  ['Calas de Mallorca', 'Cales de Mallorca'],
+  ['sta ponsa', 'Santa Ponça'],
+  ['La Puebla', 'Sa Pobla'],
+  ['porto petro', 'Portopetro'],
+])('%j finds the place %s first', (query, name) => {
+  expect(searchPlaces(query)[0].name).toBe(name);
+});
+
 test('every alias finds its beach', () => {
   const missed = BEACHES.flatMap(({ id, aliases }) => aliases.filter((alias) => !ids(alias).includes(id)));
   expect(missed).toEqual([]);
@@ -126,16 +214,18 @@ test('case, accents, apostrophes and spacing change nothing', async () => {
   });
 });
 
-test('one wrong, extra or swapped letter in a long word still finds the beach', async () => {
+test('one wrong, extra or swapped letter in a long word still finds the beach, beside extra words', async () => {
   const slips = [
     (word, at) => `${word.slice(0, at)}w${word.slice(at + 1)}`,
     (word, at) => `${word.slice(0, at)}w${word.slice(at)}`,
     (word, at) => word.slice(0, at) + word[at + 1] + word[at] + word.slice(at + 2),
   ];
-  await check(anyBeach, fc.constantFrom(...slips), fc.nat(), (beach, slip, place) => {
+  await check(anyBeach, fc.constantFrom(...slips), fc.nat(), someExtras, (beach, slip, place, extras) => {
     const word = plain(beach.name).match(/[a-z]{7,}/)?.[0];
     fc.pre(word !== undefined);
-    expect(ids(plain(beach.name).replace(word, slip(word, place % (word.length - 1))))).toContain(beach.id);
+    const mistyped = plain(beach.name).replace(word, slip(word, place % (word.length - 1)));
+    const halfTyped = 'Mallorca'.slice(0, place % 8);
+    expect(ids([...extras, mistyped, halfTyped].join(' '))).toContain(beach.id);
   });
 });
 

@@ -1,72 +1,54 @@
 import { BEACHES } from '../config/beaches.ts';
 import type { Beach } from '../config/model.ts';
-import { entriesFor, type Entry } from './search/entries.ts';
-import { ACROSS_LABELS, rankAsTyped, rankWithTypo, WHOLE_NAME, type Query } from './search/rank.ts';
-import { ARTICLES, BEACH_WORDS, beginsWithinOneTypo, fold, PLACE_WORDS } from './search/words.ts';
+import { type Place, PLACES } from '../config/places.ts';
+import { entriesFor, type Entry, type Fields } from './search/entries.ts';
+import { queryOf } from './search/query.ts';
+import { PER_DOUBT, rankBesideOtherPlace, rankOf } from './search/rank.ts';
+import { type Dictionary, dictionaryOf } from './search/spellings.ts';
 
-interface Hit {
-  beach: Beach;
-  rank: number;
-  index: number;
+interface Index {
+  entries: Entry[];
+  dictionary: Dictionary;
 }
 
-function queryOf(words: readonly string[]): Query {
-  const named = [...new Set(words)].filter((word) => !BEACH_WORDS.includes(word));
-  const withoutArticles = named.filter((word) => !ARTICLES.includes(word));
-  const terms = withoutArticles.length > 0 ? withoutArticles : named;
-  return { joined: words.join(''), terms, core: terms.join('') };
-}
-
-/** "Es Trenc bea" on its way to "beach", or "plya de Muro". */
-function isNearlyBeachWord(word: string): boolean {
-  const isMistyped = (full: string) =>
-    full.length > 4 && word.length >= full.length - 1 && beginsWithinOneTypo(full, word);
-  return BEACH_WORDS.some((full) => full.startsWith(word) || isMistyped(full));
-}
-
-function hitsFor(entries: readonly Entry[], words: readonly string[], rankOf: typeof rankAsTyped): Hit[] {
-  const query = queryOf(words);
-  const hits: Hit[] = [];
-  entries.forEach((entry, index) => {
-    const rank = rankOf(entry, query);
-    if (rank < Infinity) hits.push({ beach: entry.beach, rank, index });
-  });
-  return hits.sort((first, second) => first.rank - second.rank || first.index - second.index);
-}
-
-function bestHits(entries: readonly Entry[], words: readonly string[]): Hit[] {
-  const hitsWithout = (isExtra: (word: string) => boolean) => {
-    const kept = words.filter((word) => !isExtra(word));
-    return kept.length < words.length ? hitsFor(entries, kept, rankAsTyped) : [];
-  };
-  const asTyped = hitsFor(entries, words, rankAsTyped);
-  const withoutBeachWord = hitsWithout(isNearlyBeachWord);
-  const withoutPlaceWord = hitsWithout((word) => PLACE_WORDS.includes(word));
-
-  if (asTyped.length > 0) {
-    // "Cala Trenc" means Es Trenc, although another beach has those letters scattered about.
-    const named = [...withoutBeachWord, ...withoutPlaceWord].filter((hit) => hit.rank <= WHOLE_NAME);
-    return [...asTyped.filter((hit) => hit.rank < ACROSS_LABELS), ...named, ...asTyped];
+function indexOf(places: readonly Fields[]): Index {
+  const entries = entriesFor(places);
+  const words: string[] = [];
+  for (const { labels } of entries) {
+    // The name as one word too, so that "estrench" can be mended.
+    words.push(labels[0]!.joined);
+    for (const label of labels) words.push(...label.words);
   }
-  if (withoutBeachWord.length > 0) return withoutBeachWord;
-  const mended = hitsFor(entries, words, rankWithTypo);
-  return mended.length > 0 ? mended : withoutPlaceWord;
+  return { entries, dictionary: dictionaryOf(new Set(words)) };
 }
 
-/** Equal matches keep the order of `beaches`. The index is built at the first letter. */
-export function createSearch(beaches: readonly Beach[]): (text: string) => Beach[] {
-  let entries: Entry[] | undefined;
+/** Lists only the matches that need the least guessing. Equal ones keep their order in `places`. */
+export function createSearch<T>(places: readonly T[], fieldsOf: (place: T) => Fields): (text: string) => T[] {
+  let index: Index | undefined;
   return (text) => {
-    if (!text.trim()) return [...beaches];
-    const words = fold(text).split(/\s/).filter(Boolean);
-    if (words.length === 0) return [];
-    entries ??= entriesFor(beaches);
-    return [...new Set(bestHits(entries, words).map((hit) => hit.beach))];
+    if (!text.trim()) return [...places];
+    index ??= indexOf(places.map(fieldsOf));
+    const query = queryOf(text, index.dictionary);
+    let ranks = index.entries.map((entry) => rankOf(entry, query));
+    // A word that the island does not know may name a beach elsewhere: Cala Mitjana, Menorca.
+    if (Math.min(...ranks) === Infinity && query.terms.every(({ known }) => known))
+      ranks = index.entries.map((entry) => rankBesideOtherPlace(entry, query));
+    const limit = (Math.floor(Math.min(...ranks) / PER_DOUBT) + 1) * PER_DOUBT;
+    return [...ranks.keys()]
+      .filter((at) => ranks[at]! < limit)
+      .sort((first, second) => ranks[first]! - ranks[second]! || first - second)
+      .map((at) => places[at]!);
   };
+}
+
+export function beachFields({ name, localNames, aliases, municipality }: Beach): Fields {
+  return [[name, ...new Set(Object.values(localNames))], aliases, [municipality]];
 }
 
 /** Best match first; every beach, in name order, for an empty query. */
-export const searchBeaches: (query: string) => Beach[] = createSearch(BEACHES);
+export const searchBeaches: (query: string) => Beach[] = createSearch(BEACHES, beachFields);
+
+export const searchPlaces: (query: string) => Place[] = createSearch(PLACES, ({ name }) => [[name]]);
 
 /** Builds the index ahead of the first letter, while the keyboard opens. */
 export function prepareSearch(): void {

@@ -1,48 +1,42 @@
-import type { Beach } from '../../config/model.ts';
-import { ARTICLES, BEACH_WORDS, fold } from './words.ts';
+import { fold, weightOf } from './words.ts';
 
-/** One way to refer to a beach, such as "Platja d’Alcúdia". */
+/** A place's names, then its aliases, then its municipality: an earlier field outranks a later one. */
+export type Fields = readonly (readonly string[])[];
+
+/** One way to refer to a place, such as "Platja d’Alcúdia". */
 export interface Label {
-  /** 0 for a name, 1 for an alias, 2 for the municipality. */
   field: number;
-  /** " platja d alcudia " */
-  spaced: string;
-  /** "platjadalcudia", which makes it no matter where the typed spaces fall. */
+  /** platja, d, alcudia */
+  words: string[];
+  weights: number[];
+  /** Words of this weight are the ones that make the name. */
+  topWeight: number;
+  /** "platjadalcudia" */
   joined: string;
-  /** "alcudia" */
-  core: string;
 }
 
 export interface Entry {
-  beach: Beach;
   labels: Label[];
-  /** Every joined label, so that one look rules most beaches out. */
+  /** Every joined label, so that one look rules most places out. */
   letters: string;
 }
 
-export function entriesFor(beaches: readonly Beach[]): Entry[] {
-  const textsByField = beaches.map((beach) => [
-    [beach.name, ...Object.values(beach.localNames)],
-    beach.aliases,
-    [beach.municipality],
-  ]);
-
-  // The first keystroke waits for this, and a few passes over one long text beat thousands over short ones.
-  const text = fold(` ${textsByField.flat(2).join(' \n ')} `);
-  const optionalWords = new RegExp(` (?:${[...BEACH_WORDS, ...ARTICLES].join('|')})(?= )| `, 'g');
-  const spaced = text.split('\n');
-  const joined = text.replaceAll(' ', '').split('\n');
-  const core = text.replace(optionalWords, '').split('\n');
-
+export function entriesFor(places: readonly Fields[]): Entry[] {
+  // A few passes over one long text beat thousands over short ones.
+  const lines = fold(places.flat(2).join('\n')).split('\n');
   let line = 0;
-  return beaches.map((beach, index) => {
-    const firstLine = line;
+  return places.map((fields) => {
     const labels: Label[] = [];
-    textsByField[index]!.forEach((texts, field) => {
+    let letters = '';
+    fields.forEach((texts, field) => {
       for (const end = line + texts.length; line < end; line++) {
-        labels.push({ field, spaced: spaced[line]!, joined: joined[line]!, core: core[line]! });
+        const words = lines[line]!.trim().split(' ');
+        const weights = words.map(weightOf);
+        const joined = words.join('');
+        labels.push({ field, words, weights, topWeight: Math.max(...weights), joined });
+        letters += `${joined} `;
       }
     });
-    return { beach, labels, letters: joined.slice(firstLine, line).join(' ') };
+    return { labels, letters };
   });
 }

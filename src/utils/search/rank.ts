@@ -1,78 +1,192 @@
 import type { Entry, Label } from './entries.ts';
-import { beginsWithinOneTypo } from './words.ts';
+import type { Query, Term } from './query.ts';
+import { DOUBT } from './spellings.ts';
+import { WEIGHT } from './words.ts';
 
-export interface Query {
-  /** All that was typed, without spaces. */
-  joined: string;
-  /** The words that a beach must have. */
-  terms: readonly string[];
-  /** The terms without spaces. */
-  core: string;
+/** Outweighs every cost, so that a guess never outranks what was typed. */
+export const PER_DOUBT = 100_000;
+const A_TYPO = DOUBT.typo * PER_DOUBT;
+
+/** A rank is a sum of these, and the lowest comes first. */
+const COST = {
+  otherSpelling: 1,
+  unfinished: { last: 10, earlier: 60 },
+  /** For the most telling word of the label that was not typed. */
+  untyped: { byWeight: [2, 2, 5], naming: 20 },
+  /** For a typed "beach" or "de" that the label lacks. The last may be the beginning of a name. */
+  extra: { earlier: 1, last: 30 },
+  /** For any other typed word that it lacks. Beside part of a name, passing one over is a guess. */
+  besideWholeName: { inOtherLabel: 30, nearlyExtra: 50, kind: 110 },
+  besidePart: { inOtherLabel: 120, nearlyExtra: A_TYPO + PER_DOUBT, kind: A_TYPO + 110 },
+  perField: 100,
+  perWordBefore: 100,
+  insideName: 900,
+  anyPlace: 950,
+};
+
+interface Found {
+  /** One bit for each word of the label that the term accounts for. */
+  words: number;
+  finished: boolean;
+  doubt: number;
+  cost: number;
 }
 
-// Lower ranks come first. How the words fit a label counts least, then which field it is, then these.
-const FIT = { exact: 0, exactCore: 1, start: 2, startOfCore: 3, wholeWords: 4, wordStarts: 5 };
-export const WHOLE_NAME = FIT.exactCore;
-const PER_FIELD = 10;
-/** From here on, a match may be chance: no one label has all the words. */
-export const ACROSS_LABELS = 50;
-const INSIDE_WORDS = 100;
-const PER_GUESSED_LETTER = 1000;
+/** As a word, the beginning of one, or several run together: "trenc", "tre", "estrenc". */
+function locate(
+  { words, joined }: Label,
+  text: string,
+  usedUp: number,
+  mayRunOn: boolean,
+): Found | undefined {
+  let begun: Found | undefined;
+  for (let first = 0, at = 0; first < words.length; at += words[first++]!.length) {
+    if (!joined.startsWith(text, at) || (!mayRunOn && text.length > words[first]!.length)) continue;
+    let bits = 0;
+    let length = 0;
+    for (let index = first; length < text.length; length += words[index++]!.length) bits |= 1 << index;
+    if (bits & usedUp) continue;
+    if (length === text.length) return { words: bits, finished: true, doubt: 0, cost: 0 };
+    begun ??= { words: bits, finished: false, doubt: 0, cost: 0 };
+  }
+  return begun;
+}
 
-/** Alone, a shorter word is one typo away from half of the island. */
-const MIN_TYPO_LENGTH = 4;
+function find(label: Label, { text, weight, last, spellings }: Term, usedUp: number): Found | undefined {
+  const naming = weight === WEIGHT.name;
+  const asTyped = label.joined.includes(text) ? locate(label, text, usedUp, naming) : undefined;
+  if (asTyped?.finished) return asTyped;
+  const begun = naming || last ? asTyped : undefined;
 
-function labelRank({ field, spaced, joined, core }: Label, query: Query): number {
-  const base = field * PER_FIELD;
-  if (joined === query.joined) return base + FIT.exact;
-  if (core === query.core) return base + FIT.exactCore;
-  if (joined.startsWith(query.joined)) return base + FIT.start;
-  if (core.startsWith(query.core)) return base + FIT.startOfCore;
+  for (let index = 0; index < spellings.length; index++) {
+    const { word, finished, doubt } = spellings[index]!;
+    if (begun && (doubt > 0 || !finished)) break;
+    const spelt = label.joined.includes(word)
+      ? locate(label, word, usedUp, word === label.joined)
+      : undefined;
+    if (spelt?.finished) return { words: spelt.words, finished, doubt, cost: COST.otherSpelling };
+  }
+  return begun;
+}
 
-  let rank = base + FIT.wholeWords;
-  for (const term of query.terms) {
-    if (!joined.includes(term)) return Infinity;
-    if (!spaced.includes(` ${term}`)) rank = base + INSIDE_WORDS;
-    else if (!spaced.includes(` ${term} `)) rank = Math.max(rank, base + FIT.wordStarts);
+function leastDoubt({ labels }: Entry, term: Term): number {
+  let least = Infinity;
+  for (const label of labels) least = Math.min(least, find(label, term, 0)?.doubt ?? Infinity);
+  return least;
+}
+
+/** How the typed words fit one label. */
+interface Fit {
+  rank: number;
+  /** The typed words that it lacks. */
+  lacking: Term[];
+  /** It has one of the most telling words that were typed. */
+  anchored: boolean;
+  /** Every word that makes its name was typed in full: "trenc", "mondrago". */
+  whole: boolean;
+  /** So was its kind, and nothing is a guess. */
+  exact: boolean;
+}
+
+function fitOf(label: Label, entry: Entry, { terms, topWeight }: Query): Fit | undefined {
+  const fit: Fit = { rank: 0, lacking: [], anchored: false, whole: true, exact: true };
+  let typed = 0;
+  let usedUp = 0;
+  let finished = 0;
+  for (const term of terms) {
+    const found = find(label, term, usedUp);
+    if (!found || (found.doubt > 0 && leastDoubt(entry, term) < found.doubt)) {
+      fit.lacking.push(term);
+      continue;
+    }
+    typed |= found.words;
+    if (term.weight > WEIGHT.extra) usedUp |= found.words;
+    if (found.finished) finished |= found.words;
+    else fit.rank += term.last ? COST.unfinished.last : COST.unfinished.earlier;
+    fit.anchored ||= term.weight === topWeight;
+    fit.exact &&= found.doubt === 0;
+    fit.rank += found.doubt * PER_DOUBT + found.cost;
+  }
+  if (typed === 0) return undefined;
+
+  let untyped = 0;
+  for (let index = 0; index < label.words.length; index++) {
+    if (finished & (1 << index)) continue;
+    const weight = label.weights[index]!;
+    const naming = weight === label.topWeight;
+    if (!(typed & (1 << index)))
+      untyped = Math.max(untyped, naming ? COST.untyped.naming : COST.untyped.byWeight[weight]!);
+    fit.whole &&= !naming;
+    fit.exact &&= weight < WEIGHT.kind;
+  }
+  fit.rank += untyped;
+  return fit;
+}
+
+function labelRank(label: Label, entry: Entry, query: Query): number {
+  const fit = fitOf(label, entry, query);
+  if (!fit || !(fit.anchored || fit.whole)) return Infinity;
+  const costs = fit.whole ? COST.besideWholeName : COST.besidePart;
+  let rank = label.field * COST.perField + fit.rank;
+  for (const term of fit.lacking) {
+    if (term.weight < WEIGHT.kind) rank += term.last ? COST.extra.last : COST.extra.earlier;
+    else if (term.weight === WEIGHT.kind) rank += costs.kind;
+    else {
+      const inOtherLabel = leastDoubt(entry, term) * PER_DOUBT + costs.inOtherLabel;
+      const asExtra = term.nearlyExtra ? costs.nearlyExtra : Infinity;
+      rank += Math.min(inOtherLabel, asExtra);
+    }
   }
   return rank;
 }
 
-/** Infinity when the beach lacks a term. */
-export function rankAsTyped({ labels, letters }: Entry, query: Query): number {
-  for (const term of query.terms) if (!letters.includes(term)) return Infinity;
-
-  let best = Infinity;
-  for (const label of labels) {
-    if (label.field * PER_FIELD > best) break;
-    best = Math.min(best, labelRank(label, query));
-  }
-  if (best < ACROSS_LABELS) return best;
-  const startsWords = query.terms.every((term) => labels.some(({ spaced }) => spaced.includes(` ${term}`)));
-  return Math.min(best, startsWords ? ACROSS_LABELS : ACROSS_LABELS + INSIDE_WORDS);
+function mayHave({ letters }: Entry, { text, spellings }: Term): boolean {
+  if (letters.includes(text)) return true;
+  for (let index = 0; index < spellings.length; index++)
+    if (letters.includes(spellings[index]!.word)) return true;
+  return false;
 }
 
-/** The rank after mending the one term that the beach lacks. */
-export function rankWithTypo(entry: Entry, query: Query): number {
-  const { labels, letters } = entry;
-  const typo = query.terms.find((term) => !letters.includes(term));
-  if (!typo || typo.length < 2 || query.joined.length < MIN_TYPO_LENGTH) return Infinity;
-  if (query.terms.some((term) => term !== typo && !letters.includes(term))) return Infinity;
-  // One slip leaves the letters before or after the middle one as they should be.
-  const middle = typo.length >> 1;
-  if (!letters.includes(typo.slice(0, middle)) && !letters.includes(typo.slice(middle + 1))) return Infinity;
+/** A quick look that rules most places out. */
+function mayBeMeant(entry: Entry, { terms, topWeight }: Query): boolean {
+  let possible = false;
+  for (let index = 0; index < terms.length; index++) {
+    const term = terms[index]!;
+    if (term.weight < WEIGHT.kind && term.weight < topWeight) continue;
+    if (mayHave(entry, term)) possible = true;
+    else if (term.weight === WEIGHT.name && !term.nearlyExtra) return false;
+  }
+  return possible;
+}
 
+/** Infinity when the place is not meant. */
+export function rankOf(entry: Entry, query: Query): number {
+  let best = query.allExtra
+    ? COST.anyPlace + (query.topWeight === WEIGHT.extra ? 0 : COST.besidePart.nearlyExtra)
+    : Infinity;
+  if (!mayBeMeant(entry, query)) return best;
+  for (const label of entry.labels) {
+    if (label.field * COST.perField >= best) break;
+    best = Math.min(best, labelRank(label, entry, query));
+    if (best > COST.insideName && label.field === 0 && label.joined.includes(query.joined))
+      best = COST.insideName;
+  }
+  return best;
+}
+
+/** For a name typed exactly beside some other place on the island: "Playa de Muro Alcudia". The first is meant. */
+export function rankBesideOtherPlace(entry: Entry, query: Query): number {
   let best = Infinity;
-  for (const { spaced, joined, core } of labels) {
-    for (const word of [joined, core, ...spaced.split(' ')]) {
-      // A whole word beats one that has still to be finished, and a short typo must be a whole word.
-      const guessed = Math.max(0, word.length - typo.length - 1);
-      if (!word || (guessed > 0 && typo.length < MIN_TYPO_LENGTH) || !beginsWithinOneTypo(word, typo))
-        continue;
-      const terms = query.terms.map((term) => (term === typo ? word : term));
-      const mended = { joined: query.joined.replace(typo, word), terms, core: terms.join('') };
-      best = Math.min(best, rankAsTyped(entry, mended) + guessed * PER_GUESSED_LETTER);
-    }
+  if (!query.terms.some(({ text, weight }) => weight === WEIGHT.name && entry.letters.includes(text)))
+    return best;
+  for (const label of entry.labels) {
+    if (label.field > 0) break;
+    const fit = fitOf(label, entry, query);
+    if (!fit?.exact || !fit.anchored) continue;
+    const position = query.terms.findIndex(
+      (term) => term.weight === WEIGHT.name && !fit.lacking.includes(term),
+    );
+    best = Math.min(best, position * COST.perWordBefore + fit.lacking.length + fit.rank);
   }
   return best;
 }
