@@ -1,24 +1,34 @@
+import { router } from 'expo-router';
 import type { ReactNode } from 'react';
+import { View } from 'react-native';
 
 import { openBeach } from '@/hooks/navigation';
 import { useSystemSettings } from '@/hooks/use-hand-off';
 import { useNearby } from '@/hooks/use-nearby';
 import { useReadings } from '@/hooks/use-readings';
 import { useRefresh } from '@/hooks/use-refresh';
-import { Button } from '@/providers/ui/base/button';
+import { layout } from '@/providers/ui/base/layout';
 import { Message } from '@/providers/ui/base/message';
-import { OpenSettingsButton } from '@/providers/ui/base/open-settings-button';
 import { Page, Screen } from '@/providers/ui/base/screen';
 import { useWords } from '@/providers/ui/base/use-words';
 import { BeachList } from '@/providers/ui/beaches/beach-list';
+import { AtBeach, ChosenPlace, FixNotice, NoOrigin } from '@/providers/ui/beaches/origin-notices';
 import { ListStatus } from '@/providers/ui/reading/list-status';
 import { RefreshButton } from '@/providers/ui/reading/refresh-button';
 
+function openReport(id: string): void {
+  router.navigate({ pathname: '/beach/[id]', params: { id, report: '1' } });
+}
+
 export default function NearbyScreen(): ReactNode {
   const { t } = useWords();
-  const { outlooks, status } = useReadings();
-  const { whereabouts, locate, rows } = useNearby();
-  const settings = useSystemSettings();
+  const { now, outlooks, seenNearby, status } = useReadings();
+  const { origin, spot, at, locate } = useNearby(now);
+  const remedies = {
+    settings: useSystemSettings(),
+    onLocate: () => locate('ask'),
+    onChoose: () => router.navigate('/place'),
+  };
   const { refreshing, onRefresh } = useRefresh();
   const refresh = {
     refreshing,
@@ -28,35 +38,41 @@ export default function NearbyScreen(): ReactNode {
     },
   };
 
-  if (whereabouts?.kind === 'fix') {
+  if (origin.kind === 'waiting' || origin.kind === 'nowhere') {
     return (
-      <Screen title={t('tabs.nearby')} actions={<RefreshButton {...refresh} />}>
-        <BeachList
-          rows={rows}
-          outlooks={outlooks}
-          withReasons
-          header={<ListStatus outlooks={outlooks} status={status} refresh={refresh} />}
-          refresh={refresh}
-          onOpen={openBeach}
-        />
-      </Screen>
+      <Page title={t('tabs.nearby')}>
+        {origin.kind === 'waiting' ? (
+          <Message icon="crosshair" text={t('location.waiting')} />
+        ) : (
+          <NoOrigin obstacle={origin.obstacle} {...remedies} />
+        )}
+      </Page>
     );
   }
 
   return (
-    <Page title={t('tabs.nearby')}>
-      {!whereabouts && <Message icon="crosshair" text={t('location.waiting')} />}
-      {whereabouts?.kind === 'noFix' && (
-        <Message icon="crosshair" text={t('location.noFix')}>
-          <Button primary label={t('data.retry')} onPress={() => locate('ask')} />
-        </Message>
-      )}
-      {whereabouts?.kind === 'denied' && (
-        <Message icon="navigation" title={t('location.title')} text={t('location.why')}>
-          {whereabouts.canAsk && <Button primary label={t('location.allow')} onPress={() => locate('ask')} />}
-          <OpenSettingsButton {...settings} />
-        </Message>
-      )}
-    </Page>
+    <Screen title={t('tabs.nearby')} actions={<RefreshButton {...refresh} />}>
+      <BeachList
+        rows={origin.rows}
+        topic={spot}
+        outlooks={outlooks}
+        seenNearby={seenNearby}
+        status={status}
+        withReasons
+        header={
+          <View style={layout.stack}>
+            {at && <AtBeach beach={at} onReport={openReport} />}
+            {origin.kind === 'phone' ? (
+              <FixNotice fix={origin.fix} outdated={origin.outdated} now={now} />
+            ) : (
+              <ChosenPlace name={origin.place.name} obstacle={origin.obstacle} {...remedies} />
+            )}
+            <ListStatus outlooks={outlooks} status={status} refresh={refresh} />
+          </View>
+        }
+        refresh={refresh}
+        onOpen={openBeach}
+      />
+    </Screen>
   );
 }

@@ -1,19 +1,20 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { NavigationAwareActivity } from 'expo-router';
-import { type ReactElement, type ReactNode, useEffect, useMemo, useRef } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { type ReactElement, type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { BeachRow } from './beach-row';
 import { DayHeader } from './day-columns';
+import { LIST_BEHAVIOUR } from './list-behaviour';
 import { layout } from '../base/layout';
 import type { Refresh } from '../base/screen';
+import { useHeaderDivider } from '../base/use-header-divider';
 import { usePalette } from '../base/use-palette';
+import { useWords } from '../base/use-words';
 import { ForecastFooter } from '../reading/data-notices';
 import type { Beach, Reading, SeenNearby } from '@/config/model';
 import { SPACE } from '@/config/theme';
-
-/** The phones' default. The web's is twice that, and every keystroke redraws those rows. */
-const DRAW_AHEAD = 250;
+import { type DataStatus, olderText } from '@/utils/reading/data-status';
 
 interface Props {
   rows: readonly { beach: Beach; km?: number }[];
@@ -21,6 +22,7 @@ interface Props {
   topic?: string | null;
   outlooks: ReadonlyMap<string, readonly Reading[]>;
   seenNearby?: ReadonlyMap<string, SeenNearby>;
+  status?: DataStatus;
   day?: number;
   withReasons?: boolean;
   header: ReactElement;
@@ -29,16 +31,21 @@ interface Props {
   onOpen: (beachId: string) => void;
 }
 
-// FlashList would otherwise hold a row in place as results change, and hide the best match above it.
-const NO_ANCHORING = { disabled: true };
-// FlashList lays out after each batch, and its own batches are of two rows.
-const ONE_BATCH = { initialDrawBatchSize: 12 };
+/** Paused while covered: a hidden list measures 0 on the web, and would lay out again and lose its place. */
+export function BeachList(props: Props): ReactNode {
+  return (
+    <NavigationAwareActivity hideWhenNestedAtLevel={1}>
+      <List {...props} />
+    </NavigationAwareActivity>
+  );
+}
 
-export function BeachList({
+function List({
   rows,
   topic,
   outlooks,
   seenNearby,
+  status,
   day = 0,
   withReasons,
   header,
@@ -46,54 +53,74 @@ export function BeachList({
   refresh,
   onOpen,
 }: Props): ReactNode {
-  const { line } = usePalette();
+  const words = useWords();
+  const { line, ground } = usePalette();
   const rowStyle = useMemo(() => [styles.row, { borderColor: line }], [line]);
+  const divideHeader = useHeaderDivider();
+  const [pinned, setPinned] = useState(false);
+  const headerHeight = useRef(0);
+
   const list = useRef<FlashListRef<Props['rows'][number]>>(null);
-  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [topic]);
+  const shownTopic = useRef(topic);
+  useEffect(() => {
+    // Effects also run again when the list is uncovered.
+    if (shownTopic.current !== topic) list.current?.scrollToOffset({ offset: 0, animated: false });
+    shownTopic.current = topic;
+  }, [topic]);
+
+  const days = rows[0] && (
+    <View style={[styles.days, { borderColor: line, backgroundColor: ground }]}>
+      <DayHeader outlook={outlooks.get(rows[0].beach.id)!} day={day} />
+    </View>
+  );
   return (
-    // Paused while covered: a hidden list measures 0 on the web, and would lay out again and lose its place.
-    <NavigationAwareActivity hideWhenNestedAtLevel={1}>
-      {rows[0] && (
-        <View style={[styles.days, { borderColor: line }]}>
-          <DayHeader outlook={outlooks.get(rows[0].beach.id)!} day={day} />
-        </View>
-      )}
+    <View style={layout.fill}>
       <FlashList
+        {...LIST_BEHAVIOUR}
+        {...refresh}
         ref={list}
         data={rows}
-        keyExtractor={({ beach }) => beach.id}
-        renderItem={({ item }) => (
-          <BeachRow
-            {...item}
-            outlook={outlooks.get(item.beach.id)!}
-            seen={seenNearby?.get(item.beach.id)}
-            day={day}
-            detail={withReasons ? 'reason' : 'place'}
-            onOpen={onOpen}
-            style={rowStyle}
-          />
-        )}
-        drawDistance={DRAW_AHEAD}
-        overrideProps={ONE_BATCH}
-        ListHeaderComponent={header}
-        ListHeaderComponentStyle={styles.header}
+        renderItem={({ item }) => {
+          const outlook = outlooks.get(item.beach.id)!;
+          return (
+            <BeachRow
+              {...item}
+              outlook={outlook}
+              seen={seenNearby?.get(item.beach.id)}
+              day={day}
+              detail={withReasons ? 'reason' : 'place'}
+              loading={status?.loading}
+              dated={status && olderText(outlook[day]!, status, words)}
+              onOpen={onOpen}
+              style={rowStyle}
+            />
+          );
+        }}
+        ListHeaderComponent={
+          <>
+            <View onLayout={({ nativeEvent }) => void (headerHeight.current = nativeEvent.layout.height)}>
+              {header}
+            </View>
+            {days}
+          </>
+        }
         ListEmptyComponent={empty}
         ListFooterComponent={rows.length > 0 ? ForecastFooter : null}
         ListFooterComponentStyle={styles.footer}
         contentContainerStyle={layout.gutter}
-        maintainVisibleContentPosition={NO_ANCHORING}
-        keyboardShouldPersistTaps="handled"
-        // On the web this blurs the field on any scroll, even one that new results cause.
-        keyboardDismissMode={Platform.OS === 'web' ? 'none' : 'on-drag'}
-        {...refresh}
+        onScroll={(event) => {
+          divideHeader(event);
+          setPinned(event.nativeEvent.contentOffset.y > headerHeight.current);
+        }}
       />
-    </NavigationAwareActivity>
+      {pinned && <View style={styles.pinned}>{days}</View>}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  days: { marginHorizontal: SPACE.l, borderBottomWidth: 1 },
-  header: { paddingTop: SPACE.s },
+  days: { borderBottomWidth: 1 },
+  pinned: { position: 'absolute', top: 0, left: SPACE.l, right: SPACE.l },
   row: { paddingVertical: SPACE.m, borderBottomWidth: 1 },
   footer: { paddingTop: SPACE.l },
 });

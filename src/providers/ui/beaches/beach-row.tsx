@@ -2,14 +2,17 @@ import { memo, type ReactNode } from 'react';
 import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
 
 import { columns, DayMarks } from './day-columns';
+import { layout } from '../base/layout';
 import { Text } from '../base/text';
 import { Touchable } from '../base/touchable';
 import { usePalette } from '../base/use-palette';
 import { useWords } from '../base/use-words';
+import { SeenLabel } from '../level/seen-mark';
 import type { Beach, Reading, SeenNearby } from '@/config/model';
 import { SPACE } from '@/config/theme';
-import { topReasonText } from '@/utils/reading/sentences';
-import { beachName, beachPlace, formatDecimal, formatWeekday } from '@/utils/text/format';
+import { seenShortText } from '@/utils/reading/seen-text';
+import { summaryText } from '@/utils/reading/summary';
+import { beachName, beachPlace, formatKm, formatWeekday } from '@/utils/text/format';
 
 interface Props {
   beach: Beach;
@@ -21,6 +24,10 @@ interface Props {
   /** How much is said beside the levels. Each includes the one before. */
   detail?: 'name' | 'place' | 'reason';
   withReason?: boolean;
+  /** The forecast is still on its way. */
+  loading?: boolean;
+  /** The reading's own date, where it is older than the rest. */
+  dated?: string;
   onOpen: (beachId: string) => void;
   style?: StyleProp<ViewStyle>;
 }
@@ -28,10 +35,13 @@ interface Props {
 export const BeachRow = memo(function BeachRow({
   beach,
   outlook,
+  seen,
   day = 0,
   km,
   withReason,
   detail = withReason ? 'reason' : 'place',
+  loading,
+  dated,
   onOpen,
   style,
 }: Props): ReactNode {
@@ -41,15 +51,24 @@ export const BeachRow = memo(function BeachRow({
   const { fill, onFill } = usePalette().level[chosen.level];
 
   const name = beachName(beach, words);
-  const distance = km !== undefined && t('location.km', { km: formatDecimal(km, words) });
+  const distance = km !== undefined && formatKm(km, words);
   const place = detail !== 'name' && [distance, beachPlace(beach, words)].filter(Boolean).join(' · ');
-  const reason = detail === 'reason' && topReasonText(chosen, day === 0 ? 'today' : 'later', words);
+  const reason = detail === 'reason' && summaryText(chosen, { day, loading }, words);
+  const read = { date: chosen.date, day };
   const levels = outlook.map(({ level }) => t(`level.${level}`));
   const spokenDays = outlook.map(({ date }, index) => {
     const when = index === 0 ? t('reading.todayShort') : formatWeekday(date, words, 'EEEE');
     return `${when}: ${levels[index]}`;
   });
-  const spoken = [name, place, spokenDays[day], reason, ...spokenDays.filter((_, index) => index !== day)];
+  const spoken = [
+    name,
+    place,
+    spokenDays[day],
+    seen && seenShortText(seen, beach.id, words, read),
+    reason,
+    dated,
+    ...spokenDays.filter((_, index) => index !== day),
+  ];
 
   return (
     <Touchable
@@ -74,8 +93,18 @@ export const BeachRow = memo(function BeachRow({
             {place}
           </Text>
         )}
+        {seen && (
+          <View style={layout.shrink}>
+            <SeenLabel seen={seen} beachId={beach.id} read={read} />
+          </View>
+        )}
       </View>
       {reason && <Text variant="small">{reason}</Text>}
+      {dated && (
+        <Text variant="small" muted>
+          {dated}
+        </Text>
+      )}
     </Touchable>
   );
 });

@@ -1,8 +1,9 @@
 import { memo, type ReactNode } from 'react';
-import { PixelRatio, Platform, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
 
 import { Text } from '../base/text';
+import { withTextScale } from '../base/text-scale';
 import { usePalette } from '../base/use-palette';
 import { useWords } from '../base/use-words';
 import { LEVEL_SHAPES } from '../level/shapes';
@@ -17,11 +18,6 @@ const MARK_RADIUS = 6.5;
 /** Fits the longest word of any beach's name. */
 const NAME_WIDTH = 124;
 
-/** A width that grows with the user's text size. */
-function withText(points: number): string | number {
-  return Platform.OS === 'web' ? `${points / 16}rem` : points * PixelRatio.getFontScale();
-}
-
 /** The header and the rows share these, so that the days line up. Large text moves them below the name. */
 export const columns = StyleSheet.create({
   line: {
@@ -31,8 +27,8 @@ export const columns = StyleSheet.create({
     justifyContent: 'flex-end',
     columnGap: SPACE.s,
   },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: withText(NAME_WIDTH) },
-  days: { width: withText(WIDTH), maxWidth: '100%' },
+  name: { flexGrow: 1, flexShrink: 1, flexBasis: withTextScale(NAME_WIDTH, 'body') },
+  days: { width: withTextScale(WIDTH, 'caption'), maxWidth: '100%' },
 });
 
 interface Props {
@@ -49,7 +45,7 @@ export function DayHeader({ outlook, day, children }: Props & { children?: React
       <View style={columns.name}>{children}</View>
       <View aria-hidden testID="day-header" style={[columns.days, styles.names]}>
         {outlook.map(({ date }, index) => (
-          <Text key={date} variant="tab" bold={index === day} muted={index !== day} style={styles.name}>
+          <Text key={date} variant="caption" bold={index === day} muted={index !== day} style={styles.name}>
             {index === 0 ? words.t('reading.todayShort') : formatWeekday(date, words)}
           </Text>
         ))}

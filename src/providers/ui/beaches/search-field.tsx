@@ -7,23 +7,25 @@ import { layout } from '../base/layout';
 import { typeStyle } from '../base/text';
 import { usePalette } from '../base/use-palette';
 import { useWords } from '../base/use-words';
-import { RADIUS, SPACE } from '@/config/theme';
+import { RADIUS, SPACE, TOUCH_TARGET } from '@/config/theme';
 
 interface Props {
+  /** Where it is not beaches that are searched. */
+  label?: string;
   query: string;
   onChange: (query: string) => void;
-  onFocus: () => void;
+  onFocus?: () => void;
 }
 
-export function SearchField({ query, onChange, onFocus }: Props): ReactNode {
+export function SearchField({ label, query, onChange, onFocus }: Props): ReactNode {
   const { t } = useWords();
   const palette = usePalette();
   return (
     <View style={styles.field}>
       <TextInput
         role="searchbox"
-        aria-label={t('search.label')}
-        placeholder={t('search.label')}
+        aria-label={label ?? t('search.label')}
+        placeholder={label ?? t('search.label')}
         placeholderTextColor={palette.muted}
         value={query}
         onChangeText={onChange}
@@ -34,6 +36,7 @@ export function SearchField({ query, onChange, onFocus }: Props): ReactNode {
         style={[
           typeStyle('body'),
           styles.input,
+          query !== '' && styles.clearable,
           { color: palette.ink, backgroundColor: palette.surface, borderColor: palette.muted },
         ]}
       />
@@ -51,7 +54,8 @@ export function SearchField({ query, onChange, onFocus }: Props): ReactNode {
 
 const styles = StyleSheet.create({
   field: { justifyContent: 'center', marginHorizontal: SPACE.l, marginBottom: SPACE.s },
-  input: { minHeight: 48, paddingHorizontal: 44, borderRadius: RADIUS.control, borderWidth: 1 },
+  input: { minHeight: 48, paddingLeft: TOUCH_TARGET, borderRadius: RADIUS.control, borderWidth: 1 },
+  clearable: { paddingRight: TOUCH_TARGET },
   glass: { position: 'absolute', left: SPACE.m, pointerEvents: 'none' },
   clear: { position: 'absolute', right: 0 },
 });
