@@ -1,44 +1,65 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 
 import { BEACHES } from '@/config/beaches';
-import type { Beach, Coast, Level, Reading } from '@/config/model';
-import { OUTLINE } from '@/config/outline';
-import type { MapProps } from '@/providers/ui/map/map-props';
+import type { Beach, Coast, IsoDate, Reading, SeenNearby } from '@/config/model';
 import { stepAlongCoast } from '@/utils/map/along-coast';
-import { boundsOf } from '@/utils/map/projection';
-import { nearestBeaches } from '@/utils/geo/nearest-beaches';
+import { type Bounds, boundsOf, ISLAND_BOUNDS } from '@/utils/map/camera';
+import type { Pin } from '@/utils/map/pins';
 
-interface MapState {
+interface Stretch {
   coast: Coast | null;
-  setCoast: (coast: Coast | null) => void;
   beaches: readonly Beach[];
-  map: MapProps;
+  /** New with every choice, so that choosing the same coast again brings the camera back to it. */
+  frame: Bounds;
+}
+
+function stretchOf(coast: Coast | null): Stretch {
+  if (!coast) return { coast, beaches: BEACHES, frame: { ...ISLAND_BOUNDS } };
+  const beaches = BEACHES.filter((beach) => beach.coast === coast);
+  return { coast, beaches, frame: boundsOf(beaches) };
+}
+
+interface MapState extends Stretch {
+  setCoast: (coast: Coast | null) => void;
+  /** Today and the next three. */
+  dates: readonly IsoDate[];
+  /** The chosen one's place among them. */
+  day: number;
+  setDate: (date: IsoDate) => void;
+  pins: readonly Pin[];
+  seen: readonly Beach[];
+  selected: Beach | undefined;
+  select: (beach: Beach | undefined) => void;
   step: (step: 1 | -1) => void;
 }
 
-export function useMap(outlooks: ReadonlyMap<string, Reading[]>): MapState {
-  const [coast, setCoast] = useState<Coast | null>(null);
-  const [picked, setPicked] = useState<Beach>();
+export function useMap(
+  outlooks: ReadonlyMap<string, readonly Reading[]>,
+  seenNearby: ReadonlyMap<string, SeenNearby>,
+): MapState {
+  const [stretch, setStretch] = useState(() => stretchOf(null));
+  const [selected, select] = useState<Beach>();
+  // A date, so that at midnight Wednesday stays Wednesday, and a day that has passed gives way to today.
+  const [chosenDate, setDate] = useState<IsoDate>();
 
-  const beaches = useMemo(() => BEACHES.filter((beach) => !coast || beach.coast === coast), [coast]);
-  const bounds = useMemo(
-    () => boundsOf(coast ? beaches : OUTLINE.flat().map(([lon, lat]) => ({ lat, lon }))),
-    [coast, beaches],
+  const dates = outlooks.get(BEACHES[0]!.id)!.map(({ date }) => date);
+  const day = Math.max(
+    0,
+    dates.findIndex((date) => date === chosenDate),
   );
 
-  // Every tick makes new readings. Going through a string keeps the pins as they are until a level changes.
-  const levels = beaches.map(({ id }) => outlooks.get(id)![0]!.level).join();
+  const { beaches } = stretch;
   const pins = useMemo(
-    () => levels.split(',').map((level, index) => ({ beach: beaches[index]!, level: level as Level })),
-    [beaches, levels],
+    () => beaches.map((beach) => ({ beach, level: outlooks.get(beach.id)![day]!.level })),
+    [beaches, outlooks, day],
   );
+  const seen = useMemo(() => beaches.filter(({ id }) => seenNearby.has(id)), [beaches, seenNearby]);
 
-  const selected = picked && beaches.includes(picked) ? picked : undefined;
-  return {
-    coast,
-    setCoast,
-    beaches,
-    map: { pins, bounds, selected, onPick: (point) => setPicked(nearestBeaches(point, beaches)[0]!.beach) },
-    step: (step) => setPicked(selected && stepAlongCoast(selected, step, beaches)),
-  };
+  const setCoast = useCallback((coast: Coast | null) => {
+    setStretch(stretchOf(coast));
+    select(undefined);
+  }, []);
+  const step = (by: 1 | -1): void => select(selected && stepAlongCoast(selected, by, beaches));
+
+  return { ...stretch, setCoast, dates, day, setDate, pins, seen, selected, select, step };
 }

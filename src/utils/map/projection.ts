@@ -1,59 +1,32 @@
 import type { Point } from '../../config/model.ts';
 import { RADIANS_PER_DEGREE } from '../geo/distance.ts';
 
-export interface Bounds {
-  south: number;
-  west: number;
-  north: number;
-  east: number;
-}
-
 export interface Pixel {
   x: number;
   y: number;
 }
 
-export interface Projection {
-  toPixel(point: Point): Pixel;
-  toPoint(pixel: Pixel): Point;
+const ORIGIN: Point = { lat: 39.6, lon: 2.9 };
+/** As in Mapbox, so that a zoom level means the same on both maps. */
+const WORLD_WIDTH_AT_ZOOM_0 = 512;
+const LAT_STRETCH = 1 / Math.cos(ORIGIN.lat * RADIANS_PER_DEGREE);
+
+const pixelsPerDegree = (zoom: number): number => (WORLD_WIDTH_AT_ZOOM_0 * 2 ** zoom) / 360;
+
+/** Counted from the middle of the island. Flat, which on the island is within 1% of Mercator's scale. */
+export function toPixel({ lat, lon }: Point, zoom: number): Pixel {
+  const scale = pixelsPerDegree(zoom);
+  return { x: (lon - ORIGIN.lon) * scale, y: (ORIGIN.lat - lat) * scale * LAT_STRETCH };
 }
 
-export function boundsOf(points: readonly Point[]): Bounds {
-  const lats = points.map(({ lat }) => lat);
-  const lons = points.map(({ lon }) => lon);
-  return {
-    south: Math.min(...lats),
-    west: Math.min(...lons),
-    north: Math.max(...lats),
-    east: Math.max(...lons),
-  };
+export function toPoint({ x, y }: Pixel, zoom: number): Point {
+  const scale = pixelsPerDegree(zoom);
+  return { lat: ORIGIN.lat - y / scale / LAT_STRETCH, lon: ORIGIN.lon + x / scale };
 }
 
-const toTenth = (value: number): number => Math.round(value * 10) / 10;
+export const plus = (a: Pixel, b: Pixel): Pixel => ({ x: a.x + b.x, y: a.y + b.y });
+export const minus = (a: Pixel, b: Pixel): Pixel => ({ x: a.x - b.x, y: a.y - b.y });
+export const distance = (a: Pixel, b: Pixel): number => Math.hypot(a.x - b.x, a.y - b.y);
 
-/** Centres the bounds in a view, as large as the margin allows. Flat, which at this size is true to a pixel. */
-export function fitProjection(
-  { south, west, north, east }: Bounds,
-  width: number,
-  height: number,
-  margin: number,
-): Projection {
-  const midLat = (south + north) / 2;
-  const midLon = (west + east) / 2;
-  const lonScale = Math.cos(midLat * RADIANS_PER_DEGREE);
-  const perLat = Math.min(
-    (width - 2 * margin) / ((east - west) * lonScale),
-    (height - 2 * margin) / (north - south),
-  );
-  const perLon = perLat * lonScale;
-  return {
-    toPixel: ({ lat, lon }) => ({
-      x: toTenth(width / 2 + (lon - midLon) * perLon),
-      y: toTenth(height / 2 - (lat - midLat) * perLat),
-    }),
-    toPoint: ({ x, y }) => ({
-      lat: midLat - (y - height / 2) / perLat,
-      lon: midLon + (x - width / 2) / perLon,
-    }),
-  };
-}
+export const clamp = (value: number, least: number, most: number): number =>
+  Math.min(most, Math.max(least, value));

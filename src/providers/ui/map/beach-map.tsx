@@ -1,10 +1,8 @@
-import { type ComponentType, type ReactNode, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ComponentType, type ReactNode, useCallback, useState } from 'react';
+import { useColorScheme } from 'react-native';
 
-import type { MapProps } from './map-props';
 import type { MapboxMapProps } from './mapbox-map';
-import { OutlineMap } from './outline-map';
-import { usePalette } from '../base/use-palette';
+import { OutlineMap, type OutlineMapProps } from './outline-map';
 import { MAPBOX_TOKEN } from '@/config/environment';
 
 function loadMapbox(): ComponentType<MapboxMapProps> | undefined {
@@ -19,21 +17,25 @@ function loadMapbox(): ComponentType<MapboxMapProps> | undefined {
 
 const MapboxMap = loadMapbox();
 
-/** The outline covers Mapbox until that has drawn, and takes over for good if it fails. */
-export function BeachMap(props: MapProps): ReactNode {
-  const { sea } = usePalette();
+type Props = OutlineMapProps & Pick<MapboxMapProps, 'onCameraChange'>;
+
+/**
+ * The outline covers Mapbox until that has drawn, which offline may be never. Mapbox's error event is no
+ * guide: iOS sends it for any one tile, before or after the map has loaded, and Android never sends it.
+ */
+function StyledMap({ scheme, ...props }: Props & Pick<MapboxMapProps, 'scheme'>): ReactNode {
   const [loaded, setLoaded] = useState(false);
-  const [failed, setFailed] = useState(false);
+  const onLoaded = useCallback(() => setLoaded(true), []);
   return (
     <>
-      {MapboxMap && !failed && (
-        <MapboxMap {...props} onLoaded={() => setLoaded(true)} onFailed={() => setFailed(true)} />
-      )}
-      {(failed || !loaded) && (
-        <View style={[StyleSheet.absoluteFill, { backgroundColor: sea }]}>
-          <OutlineMap {...props} />
-        </View>
-      )}
+      {MapboxMap && <MapboxMap {...props} scheme={scheme} loaded={loaded} onLoaded={onLoaded} />}
+      {!loaded && <OutlineMap {...props} />}
     </>
   );
+}
+
+/** The other colour scheme is another style, which may not load, so it starts under the outline again. */
+export function BeachMap(props: Props): ReactNode {
+  const scheme = useColorScheme() === 'dark' ? 'dark' : 'light';
+  return <StyledMap key={scheme} scheme={scheme} {...props} />;
 }

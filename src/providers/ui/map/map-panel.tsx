@@ -1,73 +1,141 @@
-import { type ReactNode, useEffect, useRef, useState } from 'react';
-import { ScrollView, type ScrollViewInstance, StyleSheet, View } from 'react-native';
+import { memo, type ReactNode, useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
+import {
+  ScrollView,
+  type ScrollViewInstance,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type ViewInstance,
+} from 'react-native';
 
 import { BeachMap } from './beach-map';
+import { PILLS_HEIGHT } from './chip-row';
+import { Legend } from './legend';
 import type { MapProps } from './map-props';
+import { useCamera } from './use-camera';
+import { ZoomButtons } from './zoom-buttons';
 import { layout } from '../base/layout';
-import { Text } from '../base/text';
 import { usePalette } from '../base/use-palette';
-import { useWords } from '../base/use-words';
-import { LevelLabel } from '../level/level-mark';
+import { useSize } from '../base/use-size';
 import { ForecastFooter } from '../reading/data-notices';
-import { LEVELS } from '@/config/model';
-import { RADIUS, SPACE } from '@/config/theme';
+import { type Bounds, bringIntoView, type Camera, zoomPivot } from '@/utils/map/camera';
+import { roomAboveCard } from '@/utils/map/room-above-card';
 
-interface Props extends MapProps {
+/** The map takes the free height. With less than this, the page scrolls instead. */
+const LEAST_HEIGHT = { px: 216, ofWindow: 0.46, ofWindowBelowSaved: 0.37 };
+
+interface Props extends Omit<MapProps, 'camera'> {
+  /** What the camera is to show. */
+  frame: Bounds;
+  description: string;
   notices: ReactNode;
-  preview: ReactNode;
+  saved: ReactNode;
+  chips: ReactNode;
+  card: ReactNode;
 }
 
-export function MapPanel({ notices, preview, ...map }: Props): ReactNode {
-  const { t } = useWords();
-  const { sea } = usePalette();
-  const scroller = useRef<ScrollViewInstance>(null);
-  const [fold, setFold] = useState(0);
-  const [cardEnd, setCardEnd] = useState(0);
+const Footer = memo(function Footer(): ReactNode {
+  return (
+    <View style={layout.gutter}>
+      <ForecastFooter />
+    </View>
+  );
+});
 
-  useEffect(() => {
-    // On a small phone the card would open below the fold.
-    if (map.selected) scroller.current?.scrollTo({ y: Math.max(0, cardEnd + SPACE.s - fold) });
-  }, [map.selected, cardEnd, fold]);
+/** The camera lives here, so that a pan redraws nothing that is handed in. */
+export function MapPanel({ frame, description, notices, saved, chips, card, ...map }: Props): ReactNode {
+  const { pins, selected } = map;
+  const { sea, line } = usePalette();
+  const share = saved ? LEAST_HEIGHT.ofWindowBelowSaved : LEAST_HEIGHT.ofWindow;
+  const minHeight = Math.max(LEAST_HEIGHT.px, share * useWindowDimensions().height);
+  const [size, measured] = useSize();
+  const { camera, update, move } = useCamera(frame, size, PILLS_HEIGHT);
+  const [held, setHeld] = useState(false);
+  const scroller = useRef<ScrollViewInstance>(null);
+  const panel = useRef<ViewInstance>(null);
+  const content = useRef<ViewInstance>(null);
+  const cardBox = useRef<ViewInstance>(null);
+
+  const showSelected = useEffectEvent(() => {
+    if (!selected || !cardBox.current) return;
+    const room = roomAboveCard({
+      panel: panel.current!.getBoundingClientRect(),
+      content: content.current!.getBoundingClientRect(),
+      map: measured.ref.current!.getBoundingClientRect(),
+      card: cardBox.current.getBoundingClientRect(),
+      chipsHeight: PILLS_HEIGHT,
+    });
+    if (!room) return;
+    scroller.current?.scrollTo({ y: room.scrollY, animated: false });
+    update((before, view) => bringIntoView(before, selected, view, room.band));
+  });
+  useEffect(() => showSelected(), [selected]);
+
+  const follow = useCallback((next: Camera) => update(() => next), [update]);
+  const zoom = useCallback(
+    (zoomBy: number) =>
+      move((before, view) => {
+        const pivot = zoomPivot(
+          before,
+          view,
+          pins.map(({ beach }) => beach),
+          selected,
+        );
+        return { from: pivot, to: pivot, zoomBy };
+      }),
+    [move, pins, selected],
+  );
 
   return (
-    <ScrollView
-      ref={scroller}
-      onLayout={({ nativeEvent }) => setFold(nativeEvent.layout.height)}
-      contentContainerStyle={[layout.gutter, styles.panel]}
-      keyboardShouldPersistTaps="handled"
-    >
-      {notices}
-      <View
-        accessible
-        role="img"
-        aria-label={t('map.picture', { beaches: map.pins.length })}
-        style={[styles.map, { backgroundColor: sea }]}
+    <View ref={panel} style={layout.fill}>
+      <ScrollView
+        ref={scroller}
+        testID="map-page"
+        scrollEnabled={!held}
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={layout.grow}
       >
-        <BeachMap {...map} />
-      </View>
-      <View style={[layout.wrap, styles.legend]}>
-        {LEVELS.map((level) => (
-          <LevelLabel key={level} level={level} />
-        ))}
-      </View>
-      <View
-        // Measured afresh when the card opens: the web reports a change of size, but not of place.
-        key={preview ? 'card' : 'hint'}
-        style={styles.below}
-        onLayout={({ nativeEvent }) => setCardEnd(nativeEvent.layout.y + nativeEvent.layout.height)}
-      >
-        {preview || <Text style={styles.hint}>{t('map.hint')}</Text>}
-      </View>
-      <ForecastFooter />
-    </ScrollView>
+        <View ref={content} style={layout.grow}>
+          {notices}
+          {saved}
+          <View style={[styles.stage, { minHeight, backgroundColor: sea, borderColor: line }]}>
+            <View
+              accessible
+              role="img"
+              aria-label={description}
+              style={[StyleSheet.absoluteFill, styles.map]}
+              {...measured}
+            >
+              {size && camera && (
+                <BeachMap
+                  {...map}
+                  camera={camera}
+                  size={size}
+                  onMove={move}
+                  onHold={setHeld}
+                  onCameraChange={follow}
+                />
+              )}
+            </View>
+            {chips}
+            <ZoomButtons onZoom={zoom} />
+          </View>
+          <Legend seen={map.seen.length > 0} user={map.user !== undefined} />
+          <Footer />
+        </View>
+      </ScrollView>
+      {card && (
+        <View ref={cardBox} style={styles.card}>
+          {card}
+        </View>
+      )}
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  panel: { flexGrow: 1, gap: SPACE.s },
-  map: { flexGrow: 1, minHeight: 280, borderRadius: RADIUS.block, overflow: 'hidden' },
-  legend: { justifyContent: 'center' },
-  // Room for the card, so that the map does not move under the finger when one opens.
-  below: { minHeight: 170 },
-  hint: { paddingTop: SPACE.m },
+  stage: { flexGrow: 1, borderTopWidth: 1, borderBottomWidth: 1 },
+  map: { overflow: 'hidden' },
+  card: { position: 'absolute', left: 0, right: 0, bottom: 0, maxHeight: '100%' },
 });

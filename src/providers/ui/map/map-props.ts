@@ -1,20 +1,22 @@
-import type { Beach, Level, Point } from '@/config/model';
-import type { Bounds } from '@/utils/map/projection';
+import type { Beach, Point } from '@/config/model';
+import type { Camera } from '@/utils/map/camera';
+import type { Pin } from '@/utils/map/pins';
 
-export interface Pin {
-  beach: Beach;
-  level: Level;
-}
-
-/** What the outline and Mapbox both take. */
-export interface MapProps {
+/** What the outline and Mapbox both draw. */
+export interface MapContent {
   pins: readonly Pin[];
-  bounds: Bounds;
+  /** The pins' beaches that have had jellyfish reported nearby. */
+  seen: readonly Beach[];
   selected: Beach | undefined;
-  onPick: (point: Point) => void;
+  user: Point | undefined;
 }
 
-export const MAP_MARGIN = 18;
+export interface MapProps extends MapContent {
+  camera: Camera;
+  /** Gets no beach for a tap far from any pin. */
+  onPick: (beach: Beach | undefined) => void;
+}
 
-/** Where pins overlap, the higher level must be the one that shows. */
-export const DRAWING_ORDER: readonly Level[] = ['LOW', 'NONE', 'WATCH', 'ELEVATED'];
+/** Sizes of what is drawn besides the pins. The user's dot is ink, since a blue one would read as Low. */
+export const RING = { gap: 7, width: 2.5 };
+export const USER_DOT = { radius: 5, edge: 2, haloRadius: 15, haloOpacity: 0.2 };

@@ -1,89 +1,77 @@
-import { memo, type ReactNode, useMemo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Path } from 'react-native-svg';
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import Svg, { Circle, G } from 'react-native-svg';
 
-import { DRAWING_ORDER, MAP_MARGIN, type MapProps } from './map-props';
+import { type MapProps, RING } from './map-props';
+import { Island, Labels, Pins, UserDot } from './outline-layers';
+import { useGestures } from './use-gestures';
+import { useWheel } from './use-wheel';
 import { usePalette } from '../base/use-palette';
-import { useSize } from '../base/use-size';
-import { LEVEL_SHAPES } from '../level/shapes';
-import { BEACHES } from '@/config/beaches';
-import { OUTLINE } from '@/config/outline';
-import { fitProjection, type Projection } from '@/utils/map/projection';
+import { usePressGuard } from '../base/use-press-guard';
+import { fromView, type Move, type Size, viewOffset } from '@/utils/map/camera';
+import { pinAt, pinRadius } from '@/utils/map/pins';
+import { toPixel } from '@/utils/map/projection';
 
-const Island = memo(function Island({ projection }: { projection: Projection }) {
-  const { land, shore } = usePalette();
-  const rings = OUTLINE.map((ring) =>
-    ring.map(([lon, lat]) => {
-      const { x, y } = projection.toPixel({ lat, lon });
-      return `${x} ${y}`;
-    }),
-  );
-  return (
-    <Path
-      d={rings.map((ring) => `M${ring.join('L')}z`).join('')}
-      fill={land}
-      stroke={shore}
-      strokeLinejoin="round"
-    />
-  );
-});
+export interface OutlineMapProps extends MapProps {
+  size: Size;
+  onMove: (move: Move) => void;
+  /** Tells whether a finger is on the map, since iOS would scroll the page around it as well. */
+  onHold: (held: boolean) => void;
+}
 
-/** One path for each level, not a view for each pin. */
-const Pins = memo(function Pins({ pins, projection }: Pick<MapProps, 'pins'> & { projection: Projection }) {
-  const palette = usePalette();
-  const radius = pins.length === BEACHES.length ? 4 : 6;
-  return DRAWING_ORDER.map((level) => {
-    const shapes = pins
-      .filter((pin) => pin.level === level)
-      .map(({ beach }) => projection.toPixel(beach))
-      .map(({ x, y }) => LEVEL_SHAPES[level](x, y, radius));
-    const { mark, edge } = palette.level[level];
-    return (
-      shapes.length > 0 && (
-        <Path
-          key={level}
-          testID={`pins-${level}`}
-          d={shapes.join('')}
-          fill={mark}
-          stroke={edge}
-          strokeWidth={0.75}
-          strokeLinejoin="round"
-        />
-      )
-    );
+export function OutlineMap(props: OutlineMapProps): ReactNode {
+  const { pins, seen, selected, user, camera, size, onMove, onHold, onPick } = props;
+  const { zoom } = camera;
+  const { sea, ink } = usePalette();
+  const { ref, accepts } = usePressGuard();
+  const gestures = useGestures(onMove, (at, event) => {
+    if (accepts(event)) onPick(pinAt(fromView(at, camera, size), pins, zoom)?.beach);
   });
-});
+  useWheel(ref, onMove);
 
-export function OutlineMap({ pins, bounds, selected, onPick }: MapProps): ReactNode {
-  const palette = usePalette();
-  const [size, measured] = useSize();
-  const projection = useMemo(
-    () => size && fitProjection(bounds, size.width, size.height, MAP_MARGIN),
-    [bounds, size],
-  );
-  const ring = selected && projection?.toPixel(selected);
-
+  const pan = viewOffset(camera, size);
+  const ring = selected && toPixel(selected, zoom);
   return (
     <View
+      ref={ref}
       testID="outline-map"
-      style={StyleSheet.absoluteFill}
-      {...measured}
-      onStartShouldSetResponder={() => true}
-      onResponderRelease={({ nativeEvent }) =>
-        projection && onPick(projection.toPoint({ x: nativeEvent.locationX, y: nativeEvent.locationY }))
-      }
+      style={[StyleSheet.absoluteFill, styles.surface, { backgroundColor: sea }]}
+      onTouchStart={() => onHold(true)}
+      onTouchEnd={() => onHold(false)}
+      onTouchCancel={() => onHold(false)}
+      {...gestures}
     >
-      {size && projection && (
-        <Svg width={size.width} height={size.height} style={styles.picture}>
-          <Island projection={projection} />
-          <Pins pins={pins} projection={projection} />
-          {ring && (
-            <Circle cx={ring.x} cy={ring.y} r={13} fill="none" stroke={palette.ink} strokeWidth={2.5} />
-          )}
+      <View style={styles.picture}>
+        <Svg width={size.width} height={size.height}>
+          <G testID="map-pan" transform={[1, 0, 0, 1, pan.x, pan.y]}>
+            <Island zoom={zoom} />
+            {user && (
+              <G testID="user-dot">
+                <UserDot {...toPixel(user, zoom)} />
+              </G>
+            )}
+            <Labels seen={seen} zoom={zoom} />
+            <Pins pins={pins} zoom={zoom} />
+            {ring && (
+              <Circle
+                testID="selection-ring"
+                cx={ring.x}
+                cy={ring.y}
+                r={pinRadius(zoom) + RING.gap}
+                fill="none"
+                stroke={ink}
+                strokeWidth={RING.width}
+              />
+            )}
+          </G>
         </Svg>
-      )}
+      </View>
     </View>
   );
 }
 
-const styles = StyleSheet.create({ picture: { pointerEvents: 'none' } });
+const styles = StyleSheet.create({
+  // For browsers, which would otherwise scroll, zoom the page or select the towns' names.
+  surface: { touchAction: 'none', userSelect: 'none' } as ViewStyle,
+  picture: { pointerEvents: 'none' },
+});
