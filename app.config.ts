@@ -1,5 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
-import { withInfoPlist } from 'expo/config-plugins';
+import { AndroidConfig, type ConfigPlugin, withGradleProperties, withInfoPlist } from 'expo/config-plugins';
 
 import packageJson from './package.json' with { type: 'json' };
 
@@ -13,25 +13,25 @@ const LOCATION_TEXTS = {
     inUse:
       'To list the nearest beaches and to check that a report comes from the beach. Your location stays on this phone.',
     always:
-      'To tell you the jellyfish reading when you arrive at a beach, even with the app closed. Your location stays on this phone.',
+      'To notice in the background when you arrive at a beach, and tell you its jellyfish reading. Your location stays on this phone.',
   },
   de: {
     inUse:
       'Um die nächstgelegenen Strände zu zeigen und zu prüfen, ob eine Meldung vom Strand kommt. Dein Standort bleibt auf diesem Gerät.',
     always:
-      'Um dir bei der Ankunft am Strand die Quallenvorhersage zu zeigen, auch wenn die App geschlossen ist. Dein Standort bleibt auf diesem Gerät.',
+      'Um im Hintergrund zu erkennen, wann du an einem Strand ankommst, und dir seine Quallenvorhersage zu zeigen. Dein Standort bleibt auf diesem Gerät.',
   },
   es: {
     inUse:
       'Para mostrar las playas más cercanas y comprobar que un aviso se envía desde la playa. Tu ubicación no sale de este teléfono.',
     always:
-      'Para darte la previsión de medusas al llegar a una playa, aunque la app esté cerrada. Tu ubicación no sale de este teléfono.',
+      'Para detectar en segundo plano cuándo llegas a una playa y darte su previsión de medusas. Tu ubicación no sale de este teléfono.',
   },
   ca: {
     inUse:
       'Per mostrar les platges més properes i comprovar que un avís s’envia des de la platja. La teva ubicació no surt d’aquest telèfon.',
     always:
-      'Per donar-te la previsió de meduses quan arribis a una platja, encara que l’app estigui tancada. La teva ubicació no surt d’aquest telèfon.',
+      'Per detectar en segon pla quan arribes a una platja i donar-te’n la previsió de meduses. La teva ubicació no surt d’aquest telèfon.',
   },
 };
 
@@ -78,7 +78,7 @@ const config: ExpoConfig = {
   web: { output: 'single', favicon: './assets/favicon.png' },
   plugins: [
     // One bundle on the web too, so that first aid opens when the signal has gone.
-    ['expo-router', { asyncRoutes: false }],
+    ['expo-router', { asyncRoutes: false, sitemap: false }],
     '@rnmapbox/maps',
     ['expo-localization', { supportedLocales: Object.keys(LOCATION_TEXTS) }],
     [
@@ -98,8 +98,7 @@ const config: ExpoConfig = {
         locationAlwaysPermission: false,
         locationFullAccuracyPermission: false,
         motionUsagePermission: false,
-        // Geofences need the background on both systems, but no foreground service.
-        isIosBackgroundLocationEnabled: true,
+        // Android's geofences need background location, but no foreground service.
         isAndroidBackgroundLocationEnabled: true,
         isAndroidForegroundServiceEnabled: false,
       },
@@ -111,8 +110,22 @@ const config: ExpoConfig = {
   ],
 };
 
-// expo-task-manager adds background fetch, which geofences do not use.
-export default withInfoPlist(config, (plist) => {
-  plist.modResults.UIBackgroundModes = ['location'];
-  return plist;
-});
+/** Geofences need no background mode, and Apple rejects an unused one. expo-task-manager adds `fetch`. */
+const withoutBackgroundModes: ConfigPlugin = (app) =>
+  withInfoPlist(app, (plist) => {
+    delete plist.modResults.UIBackgroundModes;
+    return plist;
+  });
+
+/** @rnmapbox/maps 10.3.5 names `proguard-android.txt`, which stops Android's Gradle plugin 9 by default. */
+const withOldProguardFile: ConfigPlugin = (app) =>
+  withGradleProperties(app, (gradle) => {
+    gradle.modResults = AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      gradle.modResults,
+      'android.r8.proguardAndroidTxt.disallowed',
+      'false',
+    );
+    return gradle;
+  });
+
+export default withOldProguardFile(withoutBackgroundModes(config));

@@ -1,6 +1,6 @@
 import { execFileSync, spawnSync } from 'node:child_process';
-import { existsSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { cpSync, existsSync, globSync, readFileSync, symlinkSync } from 'node:fs';
+import { join, resolve } from 'node:path';
 
 import { LANGUAGES } from '../../src/config/model.ts';
 import { tempFolder } from '../support/scenario.ts';
@@ -19,6 +19,8 @@ const jsonFrom = (...args) => JSON.parse(execFileSync(process.execPath, [...args
 
 const config = jsonFrom(EXPO, 'config', '--type', 'introspect');
 const { ios, android } = config._internal.modResults;
+const nativeFiles = (path) =>
+  globSync(`node_modules/{*,@*/*}/android/${path}`).map((file) => readFileSync(file, 'utf8'));
 
 describe('iOS', () => {
   const PROMPTS = ['NSLocationAlwaysAndWhenInUseUsageDescription', 'NSLocationWhenInUseUsageDescription'];
@@ -29,7 +31,6 @@ describe('iOS', () => {
         .filter((key) => key.includes('UsageDescription'))
         .sort(),
     ).toEqual(PROMPTS);
-    expect(ios.infoPlist.UIBackgroundModes).toEqual(['location']);
     expect(ios.infoPlist.NSAppTransportSecurity.NSAllowsArbitraryLoads).toBe(false);
     expect(ios.entitlements).toEqual({});
   });
@@ -67,11 +68,56 @@ describe('Android', () => {
     ]);
   });
 
+  test('gains only the network state and notifications from the native modules’ own manifests', () => {
+    const added = nativeFiles('src/main/AndroidManifest.xml')
+      .flatMap((text) => [
+        ...text.matchAll(/<uses-permission\s+android:name="(?:android\.permission\.)?(.+?)"/g),
+      ])
+      .map(([, name]) => name)
+      .filter((name) => ![...permissions(false), ...permissions(true)].includes(name));
+    expect(new Set(added)).toEqual(
+      new Set(['ACCESS_NETWORK_STATE', 'ACCESS_WIFI_STATE', 'POST_NOTIFICATIONS']),
+    );
+  });
+
   test('keeps the app’s data out of backups, and lists its languages', () => {
     expect(manifest.application[0].$).toMatchObject({
       'android:allowBackup': 'false',
       'android:localeConfig': '@xml/locales_config',
     });
+  });
+});
+
+describe('the projects that prebuild writes', () => {
+  let gradleProperties, infoPlist;
+
+  beforeAll(() => {
+    const cwd = tempFolder();
+    for (const path of ['app.config.ts', 'package.json', 'assets'])
+      cpSync(path, join(cwd, path), { recursive: true });
+    symlinkSync(resolve('node_modules'), join(cwd, 'node_modules'));
+    const template = resolve('node_modules/expo/template.tgz');
+    execFileSync(process.execPath, [EXPO, 'prebuild', '--no-install', '--template', template], {
+      ...options,
+      cwd,
+      stdio: 'pipe',
+    });
+    gradleProperties = readFileSync(join(cwd, 'android/gradle.properties'), 'utf8').split('\n');
+    infoPlist = readFileSync(join(cwd, 'ios/JellyfishBeachForecast/Info.plist'), 'utf8');
+  });
+
+  test('declare no iOS background mode, since geofences need none', () => {
+    expect(infoPlist).toContain('NSLocationAlwaysAndWhenInUseUsageDescription');
+    expect(infoPlist).not.toContain('UIBackgroundModes');
+  });
+
+  // The first check fails once no module needs the opt-out, which can then go.
+  test.each([
+    ['android.r8.proguardAndroidTxt.disallowed', /getDefaultProguardFile\(.proguard-android\.txt/],
+    ['android.builtInKotlin', /apply plugin: .kotlin-android/],
+  ])('turn off %s, under which a module’s build file stops Gradle', (key, usage) => {
+    expect(nativeFiles('build.gradle{,.kts}').some((text) => usage.test(text))).toBe(true);
+    expect(gradleProperties.filter((line) => line.startsWith(key))).toEqual([`${key}=false`]);
   });
 });
 
