@@ -1,0 +1,2 @@
+/** The server that sent the page. */
+export const SERVER_URL = '/';
