@@ -1,6 +1,7 @@
-import { execFileSync, spawnSync } from 'node:child_process';
+import { execFile, execFileSync, spawnSync } from 'node:child_process';
 import { cpSync, existsSync, globSync, readFileSync, symlinkSync } from 'node:fs';
 import { join, resolve } from 'node:path';
+import { promisify } from 'node:util';
 
 import { LANGUAGES } from '../../src/config/model.ts';
 import { tempFolder } from '../support/scenario.ts';
@@ -152,22 +153,26 @@ describe('a release', () => {
   // What Xcode and Gradle run, on EAS too.
   const embedded = (platform) => [
     ...`export:embed --platform ${platform} --dev false --entry-file index.ts --bundle-output`.split(' '),
-    join(tempFolder(), 'main.jsbundle'),
+    '.cache/refused-export/main.jsbundle',
   ];
 
-  test.each([
+  test.concurrent.each([
     ['ios', '', exported],
     ['android', '', exported],
     ['ios', '', embedded],
     ['android', 'http://forecast.example', embedded],
     ['android', 'forecast.example', exported],
-  ])('for %s with the server address %j stops and says why (%#)', (platform, address, command) => {
-    const { status, stdout, stderr } = spawnSync(process.execPath, [EXPO, ...command(platform)], {
-      ...options,
-      env: { ...env, EXPO_PUBLIC_API_URL: address },
-    });
+  ])('for %s with the server address %j stops and says why (%#)', async (platform, address, command) => {
+    const { code, stdout, stderr } = await promisify(execFile)(
+      process.execPath,
+      [EXPO, ...command(platform)],
+      {
+        ...options,
+        env: { ...env, EXPO_PUBLIC_API_URL: address },
+      },
+    ).catch((failure) => failure);
     expect(stdout + stderr).toContain(`A release for ${platform} needs EXPO_PUBLIC_API_URL`);
-    expect(status).not.toBe(0);
+    expect(code).toBeGreaterThan(0);
   });
 });
 
