@@ -19,6 +19,12 @@ export interface LocationPermission {
 
 export type Whereabouts = { kind: 'fix'; fix: Fix } | { kind: 'denied'; canAsk: boolean } | { kind: 'noFix' };
 
-/** Why the arrival notification switched itself off. */
-export const ARRIVAL_BLOCKS = ['notifications', 'location', 'backgroundLocation', 'unavailable'] as const;
+/** Why the arrival notification is not working. A refusal switches it off; `unavailable` only pauses it. */
+export const ARRIVAL_BLOCKS = [
+  'notifications',
+  'location',
+  'preciseLocation',
+  'backgroundLocation',
+  'unavailable',
+] as const;
 export type ArrivalBlock = (typeof ARRIVAL_BLOCKS)[number];

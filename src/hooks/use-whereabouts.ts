@@ -6,13 +6,13 @@ import type { Whereabouts } from '@/config/whereabouts';
 interface Locator {
   /** Undefined while there is nothing to show yet. */
   whereabouts: Whereabouts | undefined;
-  /** `ask` starts afresh and may prompt for permission. `quiet` keeps what is shown until it knows better. */
+  /** `ask` starts afresh and may prompt. `quiet` never does, and keeps what is shown until it knows better. */
   locate: (mode: 'ask' | 'quiet') => Promise<Whereabouts>;
 }
 
 /** While `active`, also looks again on returning to the app, where the user may have just allowed it. */
 export function useWhereabouts(active: boolean): Locator {
-  const { device, arrival, clock } = useRuntime();
+  const { device, clock } = useRuntime();
   const [whereabouts, setWhereabouts] = useState<Whereabouts>();
   const latestCall = useRef(0);
 
@@ -25,10 +25,9 @@ export function useWhereabouts(active: boolean): Locator {
       }
       const found = await device.findWhereabouts(clock.now);
       if (call === latestCall.current) setWhereabouts(found);
-      if (found.kind === 'fix') void arrival.watchAround(found.fix);
       return found;
     },
-    [device, arrival, clock],
+    [device, clock],
   );
 
   useEffect(

@@ -2,6 +2,7 @@ import * as Location from 'expo-location';
 
 import { checkLocationPermission, requestLocationPermission } from './location-permission';
 import { withTimeLimit } from '@/api/time-limit';
+import type { Point } from '@/config/model';
 import { FIX_TIMEOUT_MS, type Position, type Whereabouts } from '@/config/whereabouts';
 
 const FRESH_FIX = {
@@ -24,8 +25,14 @@ export async function measurePosition(limitMs: number): Promise<Position | null>
   return { lat, lon, errorM: accuracy ?? Infinity };
 }
 
+/** Good enough to place geofences by, but never to say that the phone is at a beach. */
+export async function lastKnownPosition(maxAgeMs: number): Promise<Point | null> {
+  const found = await Location.getLastKnownPositionAsync({ maxAge: maxAgeMs });
+  return found && { lat: found.coords.latitude, lon: found.coords.longitude };
+}
+
 /** Never shows a prompt. A fix is dated on receipt, since a device's own stamp can be minutes or decades out. */
-export async function findWhereabouts(now: () => Date = () => new Date()): Promise<Whereabouts> {
+export async function findWhereabouts(now: () => Date): Promise<Whereabouts> {
   const permission = await checkLocationPermission().catch(() => null);
   if (!permission) return { kind: 'noFix' };
   if (!permission.granted) return { kind: 'denied', canAsk: permission.canAskAgain };

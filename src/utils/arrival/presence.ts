@@ -1,8 +1,7 @@
 import { ARRIVAL_RULES, type Circle, type Crossing } from '../../config/arrival.ts';
-import type { Beach } from '../../config/model.ts';
+import type { Beach, Point } from '../../config/model.ts';
 import type { Position } from '../../config/whereabouts.ts';
 import { nearestBeaches } from '../geo/nearest-beaches.ts';
-import { kmToBeach } from '../shore.ts';
 import { beachIdOf, circlesOf, metresBetween } from './circles.ts';
 
 export interface Presence {
@@ -12,17 +11,16 @@ export interface Presence {
   arrivedAt: string | null;
 }
 
-/** The circles that the phone may be in. The system's Exits, which follow a registering, strike the wrong ones. */
-export function circlesAround(circles: readonly Circle[], position: Position): string[] {
+/** The ids of the circles whose edge is at most `marginM` away. A negative margin asks for that far inside. */
+function circlesWithin(circles: readonly Circle[], point: Point, marginM: number): string[] {
   return circles
-    .filter((circle) => metresBetween(position, circle) - position.errorM <= circle.radiusM)
+    .filter((circle) => metresBetween(point, circle) <= circle.radiusM + marginM)
     .map(({ id }) => id);
 }
 
-function circlesSurelyAround(circles: readonly Circle[], position: Position): string[] {
-  return circles
-    .filter((circle) => metresBetween(position, circle) + position.errorM < circle.radiusM)
-    .map(({ id }) => id);
+/** The circles that the phone may be in. The system's Exits, which follow a registering, strike the wrong ones. */
+export function circlesAround(circles: readonly Circle[], position: Position): string[] {
+  return circlesWithin(circles, position, position.errorM);
 }
 
 /** The last word on each circle, where it differs from what is known. */
@@ -45,18 +43,17 @@ export function presenceAfter(
   const isNew = (beachId: string): boolean => !beachesBefore.includes(beachId);
   if (!position) return { inside: stayed, arrivedAt: entered.map(beachIdOf).find(isNew) ?? null };
 
-  const inReach = beaches.filter(
-    (beach) =>
-      kmToBeach(beach, position) * 1000 <= beach.radiusM + position.errorM + ARRIVAL_RULES.earlyEnterM,
+  const leewayM = position.errorM + ARRIVAL_RULES.earlyEnterM;
+  const inReach = nearestBeaches(position, beaches)
+    .filter(({ beach, km }) => km * 1000 <= beach.radiusM + leewayM)
+    .map(({ beach }) => beach);
+  // Only the table's circles are kept: no Exit would ever come for one that an earlier version registered.
+  const circles = inReach.flatMap(circlesOf);
+  const certain = circlesWithin(circles, position, -position.errorM);
+  const inside = circlesWithin(circles, position, leewayM).filter((id) =>
+    [...stayed, ...entered, ...certain].includes(id),
   );
-  const credible = [...stayed, ...entered].filter((id) =>
-    inReach.some((beach) => beach.id === beachIdOf(id)),
-  );
-  const inside = [...new Set([...credible, ...circlesSurelyAround(inReach.flatMap(circlesOf), position)])];
-  const beachesNow = inside.map(beachIdOf);
-  const [nearest] = nearestBeaches(
-    position,
-    inReach.filter(({ id }) => beachesNow.includes(id)),
-  );
-  return { inside, arrivedAt: nearest && beachesNow.some(isNew) ? nearest.beach.id : null };
+  const claimed = [...inside, ...entered].map(beachIdOf);
+  const beachesNow = inReach.map(({ id }) => id).filter((id) => claimed.includes(id));
+  return { inside, arrivedAt: beachesNow.some(isNew) ? beachesNow[0]! : null };
 }

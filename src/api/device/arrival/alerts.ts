@@ -5,26 +5,20 @@ import type { ArrivalAlerts } from './types';
 
 const CHANNEL = 'arrival';
 
-/** In the order that the systems require: background location comes only after foreground. */
-const PERMISSIONS = [
-  {
-    block: 'notifications',
-    ask: Notifications.requestPermissionsAsync,
-    check: Notifications.getPermissionsAsync,
+const PERMISSIONS = {
+  ask: {
+    notifications: Notifications.requestPermissionsAsync,
+    location: Location.requestForegroundPermissionsAsync,
+    backgroundLocation: Location.requestBackgroundPermissionsAsync,
   },
-  {
-    block: 'location',
-    ask: Location.requestForegroundPermissionsAsync,
-    check: Location.getForegroundPermissionsAsync,
+  check: {
+    notifications: Notifications.getPermissionsAsync,
+    location: Location.getForegroundPermissionsAsync,
+    backgroundLocation: Location.getBackgroundPermissionsAsync,
   },
-  {
-    block: 'backgroundLocation',
-    ask: Location.requestBackgroundPermissionsAsync,
-    check: Location.getBackgroundPermissionsAsync,
-  },
-] as const;
+};
 
-// Without a handler, a notification that comes while the app is open is dropped.
+// The default handler, for a notification that comes while the app is open, would also set the badge.
 Notifications.setNotificationHandler({
   handleNotification: async () => ({
     shouldShowBanner: true,
@@ -38,16 +32,25 @@ export const arrivalAlerts: ArrivalAlerts = {
   supported: true,
 
   async missingPermission(mode, channelName) {
-    // Android shows no notification prompt until a channel exists. Elsewhere this does nothing.
-    await Notifications.setNotificationChannelAsync(CHANNEL, {
+    // First, because iOS reports location as refused to every app while it is off.
+    if (!(await Location.hasServicesEnabledAsync())) return 'unavailable';
+    // eslint-disable-next-line import/namespace -- the rule misses this re-exported enum, which tsc finds
+    const { AndroidImportance } = Notifications;
+    // Android shows no notification prompt until a channel exists. Elsewhere there is none.
+    const channel = await Notifications.setNotificationChannelAsync(CHANNEL, {
       name: channelName,
-      // eslint-disable-next-line import/namespace -- the rule misses this re-exported enum, which tsc finds
-      importance: Notifications.AndroidImportance.HIGH,
+      importance: AndroidImportance.HIGH,
     });
-    for (const permission of PERMISSIONS) {
-      if (!(await permission[mode]()).granted) return permission.block;
-    }
-    return null;
+    const { notifications, location, backgroundLocation } = PERMISSIONS[mode];
+    if (!(await notifications()).granted) return 'notifications';
+    if (channel && channel.importance === AndroidImportance.NONE) return 'notifications';
+
+    // The systems give background location only after foreground.
+    const { granted, ios, android } = await location();
+    if (!granted) return 'location';
+    // Approximate location counts as granted, but sets off no geofence.
+    if (ios?.accuracy === 'reduced' || android?.accuracy === 'coarse') return 'preciseLocation';
+    return (await backgroundLocation()).granted ? null : 'backgroundLocation';
   },
 
   async show({ beachId, title, body }) {

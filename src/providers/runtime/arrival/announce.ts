@@ -1,8 +1,8 @@
 import type { Basics } from '../basics';
 import type { ReadingsSource } from '../readings';
 import type { Refresh } from '../sync/refresh';
+import { ARRIVAL_RULES } from '@/config/arrival';
 import { BEACH_BY_ID, currentBeachId } from '@/config/beaches';
-import { SECOND_MS } from '@/config/durations';
 import { withTimeLimit } from '@/api/time-limit';
 import { arrivalMessage } from '@/utils/reading/arrival-message';
 import { chooseLanguage, type Words, wordsFor } from '@/utils/text/words';
@@ -12,9 +12,6 @@ export interface ReadingParts {
   readings: ReadingsSource;
   refresh: Refresh;
 }
-
-/** The system gives a background start only about ten seconds. */
-const REFRESH_WAIT_MS = 4 * SECOND_MS;
 
 /** For code that runs with nothing rendered. */
 export function currentWords({ stores, device }: Basics): Words {
@@ -41,10 +38,12 @@ export async function announceArrival(
   if (!beach || !(await claimToday(basics))) return;
   await basics.stores.load();
   // Nothing is asked about this beach, which would tell the server where the user is.
-  await withTimeLimit(REFRESH_WAIT_MS, Promise.all([refresh.reports(), refresh.whatIsDue()]));
+  await withTimeLimit(ARRIVAL_RULES.refreshWaitMs, Promise.all([refresh.reports(), refresh.whatIsDue()]));
   readings.tick();
-  const { outlooks, status } = readings.get();
-  await basics.device.arrivalAlerts.show(
-    arrivalMessage(beach, outlooks.get(beach.id)![0]!, status, currentWords(basics)),
-  );
+  const { outlooks, seenNearby, status } = readings.get();
+  const today = outlooks.get(beach.id)![0]!;
+  await basics.device.arrivalAlerts
+    .show(arrivalMessage(beach, today, status, currentWords(basics), seenNearby.get(beach.id)))
+    // One that was never shown must not use up the day.
+    .catch(() => basics.stores.prefs.update(() => ({ lastNotifiedDate: null })));
 }

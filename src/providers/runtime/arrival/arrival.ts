@@ -1,44 +1,20 @@
 import { announceArrival, currentWords, type ReadingParts } from './announce';
 import type { Basics } from '../basics';
-import type { Point } from '@/config/model';
+import { BEACHES } from '@/config/beaches';
 import type { ArrivalBlock } from '@/config/whereabouts';
-import { nearestBeaches } from '@/utils/geo/nearest-beaches';
 
 export interface Arrival {
   announce(beachId: string): Promise<void>;
   switchOn(): Promise<void>;
   switchOff(): Promise<void>;
-  /** Moves the geofences to the beaches nearest `position`, if those have changed. */
-  watchAround(position: Point): Promise<void>;
-  /** Notices a revoked permission or a move. Without a fix, the geofences stay where they are. */
+  /** For each opening of the app: notices a refusal, and registers again, since the system drops fences unasked. */
   review(): Promise<void>;
 }
 
 export function createArrival(basics: Basics, parts: ReadingParts): Arrival {
-  const { device, stores, clock } = basics;
-  /** The ids last registered. Kept in memory only, as they tell roughly where the user is. */
-  let watched: string | undefined;
+  const { device, stores } = basics;
 
   const isOn = (): boolean => stores.prefs.getState().notifyOnArrival;
-
-  async function switchOff(arrivalBlock: ArrivalBlock | null = null): Promise<void> {
-    watched = undefined;
-    await stores.prefs.update(() => ({ notifyOnArrival: false, arrivalBlock }));
-    // Should this fail, arrivals are still ignored, because the setting is off.
-    await device.arrivalNotifier.clear().catch(() => undefined);
-  }
-
-  async function watchAround(position: Point): Promise<void> {
-    if (!isOn()) return;
-    const beaches = nearestBeaches(position).map(({ beach }) => beach);
-    const ids = beaches
-      .map(({ id }) => id)
-      .sort()
-      .join();
-    if (ids === watched) return;
-    watched = ids;
-    await device.arrivalNotifier.register(beaches).catch(() => switchOff('unavailable'));
-  }
 
   function missingPermission(mode: 'ask' | 'check'): Promise<ArrivalBlock | null> {
     return device.arrivalAlerts
@@ -46,28 +22,34 @@ export function createArrival(basics: Basics, parts: ReadingParts): Arrival {
       .catch(() => 'unavailable');
   }
 
+  function tryToRegister(): Promise<boolean> {
+    return device.arrivalNotifier.register(BEACHES).then(
+      () => true,
+      () => false,
+    );
+  }
+
+  async function switchOff(arrivalBlock: ArrivalBlock | null = null): Promise<void> {
+    await stores.prefs.update(() => ({ notifyOnArrival: false, arrivalBlock }));
+    // Should this fail, arrivals are still ignored, because the setting is off.
+    await device.arrivalNotifier.clear().catch(() => undefined);
+  }
+
   async function switchOn(): Promise<void> {
     const block = await missingPermission('ask');
     if (block) return switchOff(block);
     await stores.prefs.update(() => ({ notifyOnArrival: true, arrivalBlock: null }));
-    const whereabouts = await device.findWhereabouts(clock.now);
-    if (whereabouts.kind === 'fix') await watchAround(whereabouts.fix);
-    else if (isOn()) await switchOff('unavailable');
+    if (!(await tryToRegister()) && isOn()) await switchOff('unavailable');
   }
 
   async function review(): Promise<void> {
     if (!isOn()) return;
     const block = await missingPermission('check');
-    if (block) return switchOff(block);
-    const whereabouts = await device.findWhereabouts(clock.now);
-    if (whereabouts.kind === 'fix') await watchAround(whereabouts.fix);
+    if (!isOn()) return;
+    if (block && block !== 'unavailable') return switchOff(block);
+    const isWatching = !block && (await tryToRegister());
+    if (isOn()) await stores.prefs.update(() => ({ arrivalBlock: isWatching ? null : 'unavailable' }));
   }
 
-  return {
-    announce: (beachId) => announceArrival(basics, parts, beachId),
-    switchOn,
-    switchOff,
-    watchAround,
-    review,
-  };
+  return { announce: (beachId) => announceArrival(basics, parts, beachId), switchOn, switchOff, review };
 }
