@@ -27,6 +27,22 @@ async function open(path, settings) {
   return page;
 }
 
+/** Runs in the page. Words, and numbers with their units, that are split over two lines with no hyphen. */
+function badBreaks() {
+  const broken = [];
+  const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+  for (let node = walker.nextNode(); node; node = walker.nextNode()) {
+    for (const { 0: whole, index } of node.data.matchAll(/\d (?:km\/h|km|cm|m|°C)(?!\p{L})|\p{L}+/gu)) {
+      const range = new Range();
+      // The letter after a soft hyphen is measured together with the hyphen, on the line above.
+      range.setStart(node, node.data[index - 1] === '\u00AD' ? index + 1 : index);
+      range.setEnd(node, index + whole.length);
+      if (new Set([...range.getClientRects()].map(({ top }) => top)).size > 1) broken.push(whole);
+    }
+  }
+  return [...new Set(broken)];
+}
+
 describe.each(SCREENS)('%s', (path) => {
   test.each(['light', 'dark'])('has no axe violation in %s', async (colorScheme) => {
     const page = await open(path, { colorScheme });
@@ -52,7 +68,7 @@ describe.each(SCREENS)('%s', (path) => {
     expect(controls.filter(([, width, height]) => Math.min(width, height) < 44)).toEqual([]);
   });
 
-  test('clips nothing at 320 px and 200% text in German', async () => {
+  test('clips nothing and breaks no word at 320 px and 200% text in German', async () => {
     const page = await open(path, { locale: 'de', viewport: { width: 320, height: 640 } });
     await page.addStyleTag({ content: 'html { font-size: 200% }' });
     // The map's coast chips scroll sideways, so they alone may pass the edge.
@@ -70,5 +86,6 @@ describe.each(SCREENS)('%s', (path) => {
         path === '/',
       );
     expect(clipped).toEqual([]);
+    expect(await page.evaluate(badBreaks)).toEqual([]);
   });
 });

@@ -74,3 +74,18 @@ test('the language follows the device and changes without a restart', async () =
   await page.getByRole('radio', { name: 'Català' }).click();
   await page.see('Llengua');
 });
+
+test('five cards say in words what each species looks like, and no two severities look alike', async () => {
+  const page = await (await island()).phone('/guide');
+  await page.see('Five species to know');
+  const cards = await page.getByTestId('species').allInnerTexts();
+  expect(cards.filter((card) => /Looks: \w.*Size: .*\d cm/s.test(card))).toHaveLength(5);
+  expect(cards.filter((card) => card.includes('Often confused with'))).toEqual([
+    expect.stringMatching(/^Barrel jellyfish.*Moon jellyfish/s),
+    expect.stringMatching(/^Portuguese man-of-war.*Velella/s),
+  ]);
+  const fills = await page
+    .getByTestId('sting')
+    .evaluateAll((badges) => badges.map((badge) => getComputedStyle(badge).backgroundColor));
+  expect(new Set(fills).size).toBe(4);
+});
