@@ -2,12 +2,14 @@ import { execSync } from 'node:child_process';
 
 import { type Browser, chromium } from 'playwright-core';
 
-/** These keep the browser itself off the network. */
+/** These keep the browser and its pages off the network. */
 const FLAGS = [
   '--disable-background-networking',
   '--disable-component-update',
   '--disable-quic',
   '--disable-sync',
+  '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+  '--no-proxy-server',
 ];
 
 export function launchChromium(): Promise<Browser> {
