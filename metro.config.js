@@ -1,3 +1,5 @@
+import { createRequire } from 'node:module';
+
 import { getDefaultConfig } from 'expo/metro-config';
 
 const apiUrl = process.env.EXPO_PUBLIC_API_URL ?? '';
@@ -32,6 +34,16 @@ config.transformer.getTransformOptions = async (entryFiles, options, ...rest) =>
 config.resolver.resolveRequest = (context, name, platform) => {
   const isThatImport = name === 'date-fns' && context.originModulePath.includes('date-fns-tz');
   return context.resolveRequest(context, isThatImport ? 'date-fns/getDefaultOptions' : name, platform);
+};
+
+// In development Metro passes API calls on to the demo, so browsers and phones need no second address.
+config.server.enhanceMiddleware = (metro) => {
+  // Loaded here, so that building a release needs none of the server's code.
+  const require = createRequire(import.meta.url);
+  const { API_PATH } = require('./server/http/web-routes.ts');
+  const { port } = require('./server/settings.ts').readSettings(process.env, true);
+  const api = require('http-proxy-middleware').createProxyMiddleware({ target: `http://127.0.0.1:${port}` });
+  return (request, ...rest) => (API_PATH.test(request.url) ? api : metro)(request, ...rest);
 };
 
 // These are written into the code, so a cached file would carry the previous build's server.

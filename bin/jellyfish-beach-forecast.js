@@ -16,4 +16,4 @@ const command = [node, ...heapLimits, server, ...process.argv.slice(2)];
 
 // Where this Node can, it becomes the server, and no parent is left to hold memory or to miss a signal.
 if (process.execve) process.execve(node, command, process.env);
-else await runWithNode(node, command);
+else process.exitCode = await runWithNode(node, command);

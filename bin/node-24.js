@@ -44,21 +44,22 @@ export function findNode24(ownDir) {
 }
 
 /**
- * Runs a command with `node` first on its PATH and passes signals on to it. Unless the command ends well
- * and by itself, this process ends too, with the same exit code.
+ * Runs a command with `node` first on its PATH, passes signals on to it, and gives its exit code. Aborting
+ * `stop` ends the command, and a signal aborts `stop`.
  */
-export async function runWithNode(node, [command, ...args], options = {}) {
+export async function runWithNode(
+  node,
+  [command, ...args],
+  { stop = new AbortController(), ...options } = {},
+) {
   const env = { ...process.env, ...options.env };
   env.PATH = dirname(node) + delimiter + env.PATH;
   const child = spawn(command, args, { stdio: 'inherit', ...options, env });
 
-  let interrupted = false;
-  const forward = (signal) => {
-    interrupted = true;
-    child.kill(signal);
-  };
+  const forward = (signal) => stop.abort(signal);
   const signals = ['SIGINT', 'SIGTERM', 'SIGHUP'];
   for (const signal of signals) process.on(signal, forward);
+  stop.signal.addEventListener('abort', () => child.kill(stop.signal.reason));
 
   const exitCode = await new Promise((resolve) => {
     child.on('exit', (code, signal) => resolve(code ?? 128 + constants.signals[signal]));
@@ -68,5 +69,5 @@ export async function runWithNode(node, [command, ...args], options = {}) {
     });
   });
   for (const signal of signals) process.off(signal, forward);
-  if (exitCode !== 0 || interrupted) process.exit(exitCode);
+  return exitCode;
 }

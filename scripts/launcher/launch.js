@@ -6,35 +6,9 @@ import { fileURLToPath } from 'node:url';
 
 import { findNode24, runWithNode } from '../../bin/node-24.js';
 import { isInstalled } from './installed.js';
+import { TASKS } from './tasks.js';
 
 const ROOT = resolve(fileURLToPath(import.meta.url), '../../..');
-
-const BUILD_WEB = ['node', 'scripts/build/web.ts'];
-const BUILD_SERVER = ['node', 'scripts/build/server.ts'];
-const SERVE = ['node', 'bin/jellyfish-beach-forecast.js'];
-const LINT = [['eslint', '--max-warnings', '0', '.'], ['tsc']];
-// The last flag closes the list of projects, so that a path after it selects test files.
-const jest = (...projects) => ['jest', '--selectProjects', ...projects, '--ci'];
-
-/** Each task's commands, in order. Further arguments go to the last. */
-const TASKS = {
-  start: [BUILD_WEB, BUILD_SERVER, SERVE],
-  demo: [BUILD_WEB, BUILD_SERVER, [...SERVE, '--demo']],
-  server: [BUILD_SERVER, [...SERVE, '--api-only']],
-  dev: [['expo', 'start']],
-  build: [BUILD_WEB],
-  prepare: [BUILD_WEB, BUILD_SERVER],
-  'export:native': [['node', 'scripts/build/native.ts']],
-  lint: LINT,
-  format: [['prettier', '--write', '.']],
-  test: [...LINT, jest('unit', 'server', 'ios', 'android')],
-  'test:browser': [BUILD_WEB, jest('browser')],
-  'test:release': [BUILD_WEB, jest('release')],
-  'test:real-data': [jest('real-data')],
-  bench: [BUILD_WEB, BUILD_SERVER, ['node', 'scripts/bench/run.ts']],
-  hindcast: [['node', 'scripts/hindcast.ts']],
-  beaches: [['node', 'scripts/beaches/derive.ts']],
-};
 
 const [task, ...args] = process.argv.slice(2);
 if (!Object.hasOwn(TASKS, task)) {
@@ -48,28 +22,42 @@ const installingHere =
 if (task === 'prepare' && installingHere) process.exit(0);
 
 const node = findNode24(join(ROOT, '.node'));
-const options = {
-  cwd: ROOT,
-  env: { EXPO_NO_TELEMETRY: '1', PATH: join(ROOT, 'node_modules', '.bin') + delimiter + process.env.PATH },
+const stop = new AbortController();
+const env = {
+  EXPO_NO_TELEMETRY: '1',
+  PATH: join(ROOT, 'node_modules', '.bin') + delimiter + process.env.PATH,
 };
+
+/** Runs commands side by side. Ends this process unless all of them end well and by themselves. */
+async function run(commands, options = {}) {
+  const exitCodes = await Promise.all(
+    commands.map((command) => {
+      console.error(`> ${command.join(' ')}`);
+      return runWithNode(node, command, { cwd: ROOT, env, stop, ...options });
+    }),
+  );
+  const failure = exitCodes.find((code) => code !== 0);
+  if (stop.signal.aborted) process.exit(failure);
+  if (!failure) return;
+  // What a command said may be far above, under the output of the others.
+  const failed = commands.filter((_, index) => exitCodes[index] !== 0);
+  if (commands.length > 1) console.error(`Failed: ${failed.map((command) => command.join(' ')).join('; ')}`);
+  process.exit(failure);
+}
 
 // Progress goes to stderr, which leaves stdout to the task itself.
 if (!isInstalled(ROOT)) {
   console.error('Installing dependencies, which takes about a minute…');
   const install = existsSync(join(ROOT, 'node_modules')) ? ['install', '--no-save'] : ['ci'];
-  const flags = [
-    '--prefer-offline',
-    '--include=dev',
-    '--global=false',
-    '--dry-run=false',
-    '--no-audit',
-    '--no-fund',
-  ];
-  await runWithNode(node, ['npm', ...install, ...flags], { ...options, stdio: ['ignore', 2, 2] });
+  const flags = '--prefer-offline --include=dev --global=false --dry-run=false --no-audit --no-fund';
+  await run([['npm', ...install, ...flags.split(' ')]], { stdio: ['ignore', 2, 2] });
 }
 
-const commands = TASKS[task];
-for (const command of commands) {
-  console.error(`> ${command.join(' ')}`);
-  await runWithNode(node, command === commands.at(-1) ? [...command, ...args] : command, options);
+const { before = [], beside = [], helper, command } = TASKS[task];
+await run(before);
+if (helper) {
+  void runWithNode(node, helper, { cwd: ROOT, env, stop, stdio: ['ignore', 1, 2] });
+  process.on('exit', () => stop.abort('SIGTERM'));
 }
+await run([...beside, [...command, ...args]]);
+process.exit();
