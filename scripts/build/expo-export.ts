@@ -1,8 +1,7 @@
 import { spawnSync } from 'node:child_process';
 import { hash } from 'node:crypto';
-import { mkdirSync, readdirSync, readFileSync, writeFileSync } from 'node:fs';
-import { join, resolve } from 'node:path';
-import { brotliCompressSync, constants, gzipSync } from 'node:zlib';
+import { mkdirSync } from 'node:fs';
+import { resolve } from 'node:path';
 
 type Environment = Record<string, string | undefined>;
 
@@ -12,25 +11,6 @@ export function inlinedDigest(environment: Environment): string {
     ([name, value]) => name.startsWith('EXPO_PUBLIC_') && value,
   );
   return hash('sha256', JSON.stringify(inlined.sort())).slice(0, 12);
-}
-
-export function filesUnder(folder: string): string[] {
-  return readdirSync(folder, { recursive: true, withFileTypes: true })
-    .filter((entry) => entry.isFile())
-    .map((entry) => join(entry.parentPath, entry.name));
-}
-
-const COMPRESSIBLE = /\.(js|css|html|json|svg|ttf|otf|ico)$/;
-
-export function precompress(folder: string): void {
-  for (const file of filesUnder(folder).filter((name) => COMPRESSIBLE.test(name))) {
-    const bytes = readFileSync(file);
-    writeFileSync(`${file}.gz`, gzipSync(bytes, { level: 9 }));
-    writeFileSync(
-      `${file}.br`,
-      brotliCompressSync(bytes, { params: { [constants.BROTLI_PARAM_QUALITY]: 9 } }),
-    );
-  }
 }
 
 /** Ends this process if the export fails. */

@@ -1,13 +1,15 @@
 import { createHash } from 'node:crypto';
 import { existsSync, globSync, readFileSync, renameSync, rmSync, statSync, writeFileSync } from 'node:fs';
 
-import { expoExport, inlinedDigest, precompress } from './expo-export.ts';
+import { expoExport, inlinedDigest } from './expo-export.ts';
+import { addCompileHint, precompress } from './exported-files.ts';
 
 const WEB_DIR = 'dist/web';
 const DIGEST_FILE = 'dist/web.sha256';
 const INPUTS = [
   '{src,assets,public,scripts/build}/**',
   '{index.ts,app.*,babel.config.*,metro.config.*,tsconfig.json,package.json,package-lock.json}',
+  'server/http/web-routes.ts',
   '.env*',
 ];
 
@@ -31,6 +33,10 @@ if (built && readFileSync(DIGEST_FILE, 'utf8') === digest) {
   const nextDir = `${WEB_DIR}-${process.pid}`;
   process.on('exit', () => rmSync(nextDir, { recursive: true, force: true }));
   expoExport(['--platform', 'web', '--output-dir', nextDir]);
+  addCompileHint(nextDir);
+  // Workbox takes a second to load, which a start with nothing to build is spared.
+  const { makeOffline } = await import('./offline.ts');
+  await makeOffline(nextDir);
   precompress(nextDir);
 
   rmSync(WEB_DIR, { recursive: true, force: true });
