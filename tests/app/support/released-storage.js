@@ -69,5 +69,44 @@ export const VERSION_1 = {
   },
 };
 
+/** Version 2 of `reports` and `outbox`, beside the first `clock` and the fields that `prefs` has gained. */
+export const VERSION_2 = {
+  prefs: { version: 1, state: { ...VERSION_1.prefs.state, savedBeachIds: ['es-trenc'], placeName: 'Alaró' } },
+  clock: { version: 1, state: { correctionMs: -150_000 } },
+  reports: {
+    version: 2,
+    state: {
+      feed: { reports: [flag], checkedAt: fetchedAt },
+      lists: { 'cala-bona': { reports: [flag], checkedAt: null } },
+      recent: { marks: [{ beachId: 'cala-bona', date: '2026-08-09' }], checkedAt: fetchedAt },
+    },
+  },
+  outbox: {
+    version: 2,
+    state: {
+      own: [
+        'UNANSWERED',
+        'SENT',
+        'UNDO_OWED',
+        'CANCEL_OWED',
+        'UNDONE',
+        'UNDO_REFUSED',
+        'REFUSED',
+        'EXPIRED',
+      ].map((status, index) => ({
+        id: `00000000-0000-4000-8000-00000000000${index}`,
+        beachId: 'es-trenc',
+        type: 'JELLYFISH_SEEN',
+        createdAt: fetchedAt,
+        status,
+        movedAt: fetchedAt,
+        untold: status === 'EXPIRED',
+        deleteSecretHash: '0'.repeat(64),
+        deleteSecret: 'secret',
+      })),
+    },
+  },
+};
+
 export const asStorage = (values) =>
   Object.fromEntries(Object.entries(values).map(([key, value]) => [key, JSON.stringify(value)]));
