@@ -32,7 +32,7 @@ const node = (displayName, ...folders) => ({
   testMatch: folders.map((folder) => `<rootDir>/${folder}/**/*.test.ts`),
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   transform: { '\\.[jt]s$': '<rootDir>/tests/support/node-transform.cjs' },
-  transformIgnorePatterns: ['/node_modules/(?!(content-disposition|fast-check|pure-rand)/)'],
+  transformIgnorePatterns: ['/node_modules/(?!(content-disposition|cookie|fast-check|pure-rand)/)'],
 });
 
 export default {

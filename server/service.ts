@@ -69,7 +69,7 @@ export function createService(options: ServiceOptions): Service {
     http: { ServerResponse: LimitedResponse },
     rewriteUrl: webDir ? appPageOrUrl : undefined,
   });
-  limitConnections(app.server);
+  limitConnections(app);
   app.addHook('onRequest', (_request, reply, done) => {
     setCommonHeaders(reply, now());
     done();

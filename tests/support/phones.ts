@@ -148,7 +148,7 @@ export async function islandWithPhones({ start = START, sample = false, ...provi
     doNotFake: ['Date', 'nextTick', 'queueMicrotask', 'setImmediate', 'performance', 'hrtime'],
   });
   let nowMs = Date.parse(start);
-  let inFlight = 0;
+  const inFlight = new Set();
   const now = () => new Date(nowMs);
   const phones = [];
   const providers = await startTestProviders({ now, weather: () => ONSHORE, ...providerData });
@@ -165,8 +165,9 @@ export async function islandWithPhones({ start = START, sample = false, ...provi
     providers,
     fetchWeather: () => service.forecaster.refresh(true),
     async call(request) {
-      inFlight++;
-      const { statusCode, body, headers } = await service.app.inject(request).finally(() => inFlight--);
+      const reply = Promise.resolve(service.app.inject(request));
+      inFlight.add(reply);
+      const { statusCode, body, headers } = await reply.finally(() => inFlight.delete(reply));
       return { status: statusCode, data: body && JSON.parse(body), headers };
     },
     get: async (url) => (await world.call({ url })).data,
@@ -182,8 +183,10 @@ export async function islandWithPhones({ start = START, sample = false, ...provi
         });
     },
     async settle() {
-      do await nextTurn();
-      while (inFlight > 0);
+      do {
+        await Promise.allSettled(inFlight);
+        await nextTurn();
+      } while (inFlight.size > 0);
     },
     /** Every tick runs. */
     async pass(minutes) {

@@ -6,6 +6,7 @@ const GERMAN = `
   aus-gesch umge-rech aus-richt ein-schätz ein-stell stel-lung mit-teil beobach-tung gemein-schaft
   aktuali-sier nach-richt gespei-chert orien-tier portu-gies aller-gisch schwäch-te tat-säch
   unver-letzt ver-brüh verein-facht ver-gang verläss-lich ver-ordn ver-schlos schlos-sen ver-wachs ver-wechs öffent-lich
+  entfer-nung alter-nativ vor-schlag ausge-lass ver-klein unbe-stätig geant-wort
 `;
 
 const SPANISH_AND_CATALAN = `
