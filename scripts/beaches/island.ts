@@ -39,7 +39,7 @@ export function shoreOf(land: readonly Land[]): Shore {
 }
 
 /** Lists are sorted here, so that the phone never has to collate. */
-export const byName = new Intl.Collator('ca', { ignorePunctuation: true }).compare;
+const byName = new Intl.Collator('ca', { ignorePunctuation: true }).compare;
 
 /** Names and cells are edited in the bundled files themselves, and are kept. The rest comes from the folder. */
 export function deriveIsland(folder: string): Island {

@@ -9,7 +9,7 @@ import { NOT_FOUND, refuse } from './errors.ts';
 export const API_PATH = /^\/(forecast|health|reports|beaches)([/?]|$)/;
 
 /** Expo puts a content hash in the name of every script and asset. */
-export const HASHED_FILE = /[.-][0-9a-f]{32}[.@]/;
+const HASHED_FILE = /[.-][0-9a-f]{32}[.@]/;
 
 /** Every file and API call has such a path, and neither the router nor the file server refuses one. */
 const PLAIN_PATH = /^(\/[\w@+[\]()-][\w@+[\]().-]{0,99})+$/;

@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import type { ReactNode } from 'react';
 
 import { useAppServices } from '@/hooks/use-app-services';
+import { useEmergencyCall } from '@/hooks/use-hand-off';
 import { useLanguage } from '@/hooks/use-language';
 import { RuntimeProvider } from '@/providers/runtime/runtime-provider';
 import { CrashPage } from '@/providers/ui/base/crash-page';
@@ -33,7 +34,7 @@ export default function RootLayout(): ReactNode {
 export function ErrorBoundary({ retry }: ErrorBoundaryProps): ReactNode {
   return (
     <LookProvider language={useLanguage()}>
-      <CrashPage onRetry={retry} />
+      <CrashPage onRetry={retry} call={useEmergencyCall()} />
     </LookProvider>
   );
 }

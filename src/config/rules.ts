@@ -23,7 +23,6 @@ export const FORECAST_RULES = {
 } as const;
 
 export const REPORT_RULES = {
-  warningTypes: ['FLAG_RED', 'FLAG_JELLYFISH', 'JELLYFISH_SEEN'] as readonly ReportType[],
   kindOf: {
     FLAG_RED: 'redFlag',
     FLAG_JELLYFISH: 'jellyfish',
@@ -67,7 +66,6 @@ export const SYNC_RULES = {
 
 export const REQUEST_TIMEOUT_MS = 8 * SECOND_MS;
 
-/** Also the number of geofences, which iOS caps at 20. */
 export const NEARBY_COUNT = 20;
 
 export const RATING_RULES = { usefulDaysToAsk: 4, usefulDaysKept: 10 } as const;

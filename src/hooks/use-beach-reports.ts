@@ -24,7 +24,7 @@ export function useOpenBeach(beachId: string): void {
   );
 }
 
-export function useBeachReports(beachId: string, _readings?: unknown): BeachReports {
+export function useBeachReports(beachId: string): BeachReports {
   const { attempts, stores, clock } = useRuntime();
   const checkedAt = useStore(stores.reports, ({ lists }) => lists[beachId]?.checkedAt);
   return {

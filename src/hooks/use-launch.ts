@@ -1,7 +1,6 @@
 import { useStore } from 'zustand';
 
 import { usePrefs, useRuntime } from './use-runtime';
-import { appRuntime } from '@/providers/runtime/app-runtime';
 
 /** Screens with readings wait for storage, and the tabs for onboarding too. First aid waits for neither. */
 export function useLaunch(): 'loading' | 'onboarding' | 'ready' {
@@ -18,9 +17,4 @@ export function useFinishOnboarding(): (withLocation: boolean) => void {
     if (withLocation) void device.askForLocation();
     void stores.prefs.update(() => ({ onboarded: true }));
   };
-}
-
-export function finishOnboarding(withLocation: boolean): void {
-  if (withLocation) void appRuntime.device.askForLocation();
-  void appRuntime.stores.prefs.update(() => ({ onboarded: true }));
 }

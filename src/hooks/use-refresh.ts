@@ -8,7 +8,7 @@ interface Refresh {
 }
 
 /** A refresh that the user asks for. */
-export function useRefresh(_beachId?: string): Refresh {
+export function useRefresh(): Refresh {
   const { refresh, outbox } = useRuntime();
   const [refreshing, setRefreshing] = useState(false);
   const onRefresh = useCallback(async () => {

@@ -1,7 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import { useEffect, useMemo, useRef, useState } from 'react';
 
-import { useOpenBeach } from './use-beach-reports';
 import { useSystemSettings } from './use-hand-off';
 import { type Receipt, useOwnReports, useReceipts } from './use-receipts';
 import { useRuntime } from './use-runtime';
@@ -44,18 +43,17 @@ interface ReportForm {
 }
 
 /** For the open sheet's body. It looks for the phone on mounting, and sends nothing once unmounted. */
-export function useReportForm(beach: Beach, active = true): ReportForm {
+export function useReportForm(beach: Beach): ReportForm {
   const { outbox, clock } = useRuntime();
   const { own, phoneNow } = useOwnReports();
-  const { whereabouts, locate } = useWhereabouts(active);
+  const { whereabouts, locate } = useWhereabouts(true);
   const wanted = useRef(false);
 
   useEffect(() => {
-    if (!active) return undefined;
     wanted.current = true;
     void locate('ask');
     return () => void (wanted.current = false);
-  }, [locate, active]);
+  }, [locate]);
 
   async function onSend(type: ReportType): Promise<void> {
     // The fix may have gone stale while the sheet stood open, or not have come yet.
@@ -76,14 +74,4 @@ export function useReportForm(beach: Beach, active = true): ReportForm {
     onSend,
     onReportAt: (id) => router.replace({ pathname: '/beach/[id]', params: { id, report: '1' } }),
   };
-}
-
-export function useReport(
-  beach: Beach,
-  _readings: unknown,
-): ReportSheet & { form: ReportForm & { receipt?: Receipt } } {
-  const sheet = useReportSheet();
-  useOpenBeach(beach.id);
-  const form = useReportForm(beach, sheet.isOpen);
-  return { ...sheet, form: { ...form, receipt: form.receipts.at(-1) } };
 }

@@ -43,16 +43,14 @@ function freshness(source: Source | 'reports', fetchedAt: IsoTime | null, check:
   return { source, fetchedAt, stale: check === 'unchecked', loading: check === 'checking' };
 }
 
-export function useFreshness(_readings?: unknown): SourceFreshness[] {
+export function useFreshness(): SourceFreshness[] {
   const { stores, attempts, clock } = useRuntime();
   const status = useFromReadings((readings) => readings.status);
   const sources = useStore(stores.forecast, ({ held }) => held?.sources);
   const checkedAt = useStore(stores.reports, ({ feed }) => feed?.checkedAt);
   const feedFailed = useStore(attempts, ({ feed }) => feed?.failed);
   return [
-    ...SOURCES.map((source) =>
-      freshness(source, sources?.[source].fetchedAt ?? null, status[source] ?? 'unchecked'),
-    ),
+    ...SOURCES.map((source) => freshness(source, sources?.[source].fetchedAt ?? null, status[source])),
     freshness(
       'reports',
       checkedAt ? clock.corrected(checkedAt) : null,

@@ -15,7 +15,7 @@ import { LanguagePicker } from '@/providers/ui/settings/language-picker';
 export default function SettingsScreen(): ReactNode {
   const { t } = useWords();
   const readings = useReadings();
-  const sources = useFreshness(readings);
+  const sources = useFreshness();
   const language = useLanguageChoice();
   const arrival = useArrivalSwitch();
   const { version, saveFailed } = useAbout();

@@ -43,7 +43,7 @@ export function boundsOf(points: readonly Point[]): Bounds {
 
 export const ISLAND_BOUNDS = boundsOf(OUTLINE.flat().map(([lon, lat]) => ({ lat, lon })));
 
-export const middleOf = ({ width, height }: Size): Pixel => ({ x: width / 2, y: height / 2 });
+const middleOf = ({ width, height }: Size): Pixel => ({ x: width / 2, y: height / 2 });
 
 /** What to add to a pixel of the map to place it in the view. */
 export function viewOffset(camera: Camera, size: Size): Pixel {
@@ -59,7 +59,7 @@ export function fromView(pixel: Pixel, camera: Camera, size: Size): Point {
 }
 
 /** The camera that shows `point` at `pixel` of the view. */
-export function showing(point: Point, pixel: Pixel, zoom: number, size: Size): Camera {
+function showing(point: Point, pixel: Pixel, zoom: number, size: Size): Camera {
   return { ...toPoint(plus(toPixel(point, zoom), minus(middleOf(size), pixel)), zoom), zoom };
 }
 

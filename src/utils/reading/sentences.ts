@@ -118,12 +118,6 @@ export function noReasonText(
   return reasons.length === 0 ? t('reason.none') : undefined;
 }
 
-export function topReasonText(reading: Reading, tense: Tense, words: Words): string {
-  const [top] = reading.reasons;
-  const day = tense === 'today' ? 0 : 1;
-  return top ? reasonText(top, reading, day, words) : noReasonText(reading, { day }, words)!;
-}
-
 /** The reports that decide a reading's level, if any do. */
 export function decidingReport({ reasons: [top] }: Reading): ReasonParams['REPORT'] | undefined {
   return top?.kind === 'REPORT' ? top.params : undefined;

@@ -1,10 +1,7 @@
 import { type RefObject, useLayoutEffect, useRef, useState } from 'react';
 import type { LayoutChangeEvent, ViewInstance } from 'react-native';
 
-interface Size {
-  width: number;
-  height: number;
-}
+import type { Size } from '@/utils/map/camera';
 
 interface Measured {
   ref: RefObject<ViewInstance | null>;

@@ -22,8 +22,7 @@ interface Props {
   day?: number;
   km?: number;
   /** How much is said beside the levels. Each includes the one before. */
-  detail?: 'name' | 'place' | 'reason';
-  withReason?: boolean;
+  detail: 'name' | 'place' | 'reason';
   /** The forecast is still on its way. */
   loading?: boolean;
   /** The reading's own date, where it is older than the rest. */
@@ -38,8 +37,7 @@ export const BeachRow = memo(function BeachRow({
   seen,
   day = 0,
   km,
-  withReason,
-  detail = withReason ? 'reason' : 'place',
+  detail,
   loading,
   dated,
   onOpen,

@@ -49,24 +49,6 @@ export function LevelBadge({ level }: { level: Level }): ReactNode {
   );
 }
 
-/** The quiet form, for a legend or a strip of days. */
-export function LevelLabel({ level, prefix }: { level: Level; prefix?: string }): ReactNode {
-  const { t } = useWords();
-  return (
-    <View style={styles.label}>
-      {prefix && (
-        <Text variant="small" muted>
-          {prefix}
-        </Text>
-      )}
-      <LevelMark level={level} />
-      <Text variant="small" style={layout.shrink}>
-        {t(`level.${level}`)}
-      </Text>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
   badge: {
     flexDirection: 'row',
@@ -77,5 +59,4 @@ const styles = StyleSheet.create({
     paddingHorizontal: SPACE.m,
     paddingVertical: 5,
   },
-  label: { flexDirection: 'row', alignItems: 'center', maxWidth: '100%', gap: SPACE.xs },
 });

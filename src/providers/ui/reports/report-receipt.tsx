@@ -27,7 +27,7 @@ const ICONS: Record<OwnReportStatus, IconName> = {
   EXPIRED: 'alert-circle',
 };
 
-export function ReportReceipt({ report, busy, saveFailed, undo }: ReceiptProps): ReactNode {
+function ReportReceipt({ report, busy, saveFailed, undo }: ReceiptProps): ReactNode {
   const words = useWords();
   const { t } = words;
   const { owes } = stateOf(report);
