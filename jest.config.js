@@ -18,7 +18,11 @@ const phone = (platform, ...names) => ({
   transform: phoneTransform(platform),
   resolver: 'react-native-reanimated/jest/resolver',
   setupFiles: ['jest', 'phone', 'screen'].map((part) => `<rootDir>/tests/app/support/${part}-setup.js`),
-  moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
+  moduleNameMapper: {
+    '^@/(.*)$': '<rootDir>/src/$1',
+    // Metro finds a picture by its density's suffix, and Jest does not.
+    '/assets/pins/([a-z-]+)\\.png$': '<rootDir>/assets/pins/$1@3x.png',
+  },
   transformIgnorePatterns: [
     `/node_modules/(?!(${ESM_PACKAGES}))`,
     '/node_modules/react-native-reanimated/plugin/',
@@ -38,7 +42,7 @@ const node = (displayName, ...folders) => ({
 export default {
   testTimeout: 120_000,
   projects: [
-    node('unit', 'src', 'scripts'),
+    node('unit', 'src', 'scripts', 'tests/simulation'),
     node('server', 'server', 'tests/server'),
     phone('ios', '*'),
     // A file named *.both.test.* covers something in which the platforms differ.

@@ -20,7 +20,7 @@ test('a report goes through the real sheet, which turns with the phone, and its 
 
   const spoken = native().AccessibilityInfo.announceForAccessibilityWithOptions.mock.calls;
   expect(spoken.filter(([text]) => text.startsWith('Thanks'))).toHaveLength(Platform.OS === 'ios' ? 1 : 0);
-  expect(screen.getByTestId('receipt-SENT')).toHaveProp('aria-live', 'polite');
+  expect(screen.getByTestId('receipt')).toHaveProp('aria-live', 'polite');
   await fire(screen.getByTestId('sheet-backdrop', { includeHiddenElements: true }), 'press');
   expect(screen.queryByLabelText('Close')).toBeNull();
 });

@@ -1,3 +1,4 @@
+import { resolve } from 'node:path';
 import { setTimeout as sleep } from 'node:timers/promises';
 
 import { BEACH_BY_ID } from '../../../src/config/beaches.ts';
@@ -18,7 +19,7 @@ async function settle() {
   for (let quiet = 0; quiet < 3; quiet = device.inFlight ? 0 : quiet + 1) {
     await library.act(async () => {
       if (!device.inFlight) await jest.advanceTimersByTimeAsync(FRAME_MS);
-      await sleep(10);
+      await sleep(1);
     });
   }
 }
@@ -29,10 +30,10 @@ export async function launch(initialUrl, now = NOW) {
   jest.resetModules();
   library = require('@testing-library/react-native');
   // Not renderRouter, which sets the clock back to the real date.
-  const { getMockContext } = require('expo-router/testing-library');
+  const { requireContext } = require('expo-router/internal/testing');
   const { ExpoRoot } = require('expo-router');
   jest.useFakeTimers({ now: new Date(now) });
-  await library.render(<ExpoRoot context={getMockContext('src/app')} location={initialUrl} />);
+  await library.render(<ExpoRoot context={requireContext(resolve('src/app'))} location={initialUrl} />);
   await settle();
   return library.screen;
 }
@@ -42,10 +43,7 @@ export async function happen(event) {
   await settle();
 }
 
-export async function fire(element, ...event) {
-  await library.fireEvent(element, ...event);
-  await settle();
-}
+export const fire = (element, ...event) => happen(() => library.fireEvent(element, ...event));
 
 export async function press(...labels) {
   for (const label of labels) await fire(library.screen.getByLabelText(label), 'press');
