@@ -33,6 +33,8 @@ const phone = (platform, ...names) => ({
 const node = (displayName, ...folders) => ({
   displayName,
   testEnvironment: 'node',
+  // A global is many times slower to reach from Jest's sandbox.
+  sandboxInjectedGlobals: ['Array', 'ArrayBuffer', 'Map', 'Math', 'Object', 'RegExp', 'Set'],
   testMatch: folders.map((folder) => `<rootDir>/${folder}/**/*.test.ts`),
   moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
   transform: { '\\.[jt]s$': '<rootDir>/tests/support/node-transform.cjs' },

@@ -1,6 +1,18 @@
 import { BEACHES } from '../../src/config/beaches.ts';
 import { northOf } from '../support/builders.ts';
-import { BEACH, device, fire, launch, MILLOR, ONSHORE, press, serve, today, wait } from './support/app';
+import {
+  BEACH,
+  device,
+  fire,
+  launch,
+  level,
+  MILLOR,
+  ONSHORE,
+  press,
+  serve,
+  today,
+  wait,
+} from './support/app';
 import { savedState, storageWith } from './support/device.js';
 
 test('check 1: search works offline on a fresh install, over all 231 beaches', async () => {
@@ -19,7 +31,7 @@ test('check 1: search works offline on a fresh install, over all 231 beaches', a
 
 test('check 2 and check 5: onshore wind is explained, above three day cards', async () => {
   const screen = await launch(BEACH);
-  expect(today()).toHaveTextContent(/Watch/);
+  expect(level()).toHaveTextContent('Watch');
   expect(screen.getByTestId('why')).toHaveTextContent(/14 km\/h from the east.*August is peak/);
   expect(screen.getAllByTestId('day')).toHaveLength(3);
   for (const day of screen.getAllByTestId('day')) expect(day).not.toHaveTextContent(/\d:\d\d/);
@@ -28,14 +40,14 @@ test('check 2 and check 5: onshore wind is explained, above three day cards', as
 test('check 3: offshore wind gives no wind reason', async () => {
   await serve({ weather: { ...ONSHORE, windFromDeg: 270 } });
   const screen = await launch(BEACH);
-  expect(today()).toHaveTextContent(/Low/);
+  expect(level()).toHaveTextContent('Low');
   expect(screen.getByTestId('why')).not.toHaveTextContent(/Wind/);
 });
 
 test('check 4: no forecast reads grey', async () => {
   await serve({ switches: { providersFailing: true } });
   await launch(BEACH);
-  expect(today()).toHaveTextContent(/No reading/);
+  expect(level()).toHaveTextContent('No reading');
   expect(today()).toHaveStyle({ backgroundColor: '#D0D0D0' });
 });
 
@@ -59,7 +71,7 @@ test('check 8: a report in two taps reaches another phone', async () => {
   await press('Report', 'Jellyfish seen', 'Send');
   device.storage = storageWith();
   expect((await launch(BEACH)).getByTestId('report')).toHaveTextContent(/Jellyfish seen/);
-  expect(today()).toHaveTextContent(/Elevated/);
+  expect(level()).toHaveTextContent('Elevated');
 });
 
 test('check 9: sending is blocked 2 km away', async () => {

@@ -1,6 +1,6 @@
 import * as fc from 'fast-check';
 
-import { BEACH, device, launch, leaveAndReturn, press, serve, today } from './support/app';
+import { BEACH, device, launch, leaveAndReturn, level, press, serve } from './support/app';
 import { damageTo, INTACT } from './support/damaged-storage.js';
 import { savedState, storageWith } from './support/device.js';
 import { asStorage, VERSION_1 } from './support/released-storage.js';
@@ -15,7 +15,7 @@ test('version 1 of every stored format opens whole', async () => {
   expect(screen.getByTestId('why')).toHaveTextContent(/mauve stinger was seen/);
   expect(screen.getByText(/^Sample/)).toBeOnTheScreen();
   await launch('/beach/cala-bona');
-  expect(today()).toHaveTextContent(/Elevated/);
+  expect(level()).toHaveTextContent('Elevated');
 
   await device.server.setSwitches({ offline: false });
   await launch(BEACH);
@@ -67,7 +67,7 @@ test('a reply that fails validation leaves the saved forecast in use', async () 
   const call = jest.spyOn(device.server, 'call').mockResolvedValue({ status: 200, body });
   await launch(BEACH);
   call.mockRestore();
-  expect(today()).toHaveTextContent(/Watch/);
+  expect(level()).toHaveTextContent('Watch');
   expect(device.storage.forecast).toBe(saved);
 });
 

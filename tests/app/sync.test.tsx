@@ -5,6 +5,7 @@ import {
   happen,
   launch,
   leaveAndReturn,
+  level,
   MILLOR,
   ONSHORE,
   press,
@@ -36,21 +37,21 @@ test('an undo with no signal says so, and goes through by itself', async () => {
   await device.server.setSwitches({ offline: true });
   await press('Undo');
   expect(screen.getByTestId('receipt')).toHaveTextContent(/Not withdrawn yet/);
-  expect(today()).toHaveTextContent(/Elevated/);
+  expect(level()).toHaveTextContent('Elevated');
   await device.server.setSwitches({ offline: false });
   await wait(31);
   expect(screen.getByTestId('receipt')).toHaveTextContent(/Report withdrawn/);
-  expect(today()).not.toHaveTextContent(/Elevated/);
+  expect(level()).toHaveTextContent('Watch');
   expect(await feed()).toEqual([]);
 });
 
 test('pulling down fetches the new forecast', async () => {
   const screen = await launch(BEACH);
   await device.server.refresh({ weather: { ...ONSHORE, windKmh: 30, waveM: 1.5 } });
-  expect(today()).toHaveTextContent(/Watch/);
+  expect(level()).toHaveTextContent('Watch');
   const [page] = screen.container.queryAll(({ props }) => Boolean(props.refreshControl));
   await happen(page.props.refreshControl.props.onRefresh);
-  expect(today()).toHaveTextContent(/Elevated/);
+  expect(level()).toHaveTextContent('Elevated');
 });
 
 test('the days roll at the island’s midnight while Beach Detail is open', async () => {
@@ -67,7 +68,7 @@ test('a reading that aged in the background is gone on return', async () => {
   await device.server.setSwitches({ offline: true });
   jest.setSystemTime(new Date('2026-08-11T07:41Z'));
   await leaveAndReturn();
-  expect(today()).toHaveTextContent(/No reading/);
+  expect(level()).toHaveTextContent('No reading');
 });
 
 test('a tick or an unchanged feed leaves the pins and rows alone, and a new warning does not', async () => {

@@ -37,6 +37,8 @@ function everyReportAccountedFor(world, { phone, sent }, stored) {
     const kept = phone.own().find(({ id }) => id === report.id);
     if (kept) report.status = kept.status;
     else expect(STILL_QUEUED).not.toContain(report.status);
+    // A jump can erase the secret while an undo that still has it is on its way, and then arrives.
+    if (report.status === 'UNDO_REFUSED' && report.clockJumped) continue;
     if (report.status in TOLD_ON_SERVER && world.now() - report.tappedAt < 45 * HOUR_MS) {
       const onServer = stored.some(({ id }) => id === report.id);
       expect([report.status, onServer]).toEqual([report.status, TOLD_ON_SERVER[report.status]]);

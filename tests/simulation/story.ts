@@ -56,6 +56,7 @@ export async function play({ clocks, steps }) {
     changeClock(self, { clockOffMinutes }) {
       self.phone.clockOffMinutes = clockOffMinutes;
       self.heardForecastAt = 0;
+      for (const report of self.sent.values()) report.clockJumped = true;
       return self.phone.resume();
     },
     restart: (self) => self.phone.restart().then(() => self.open(self.beachId)),

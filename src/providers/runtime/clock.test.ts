@@ -81,6 +81,16 @@ test('a /health reply that waited while the app slept does not set the clock', a
   expect(phone.runtime.stores.clock.getState().correctionMs).toBe(0);
 });
 
+test('a warning shows while the clock is still being checked', async () => {
+  const world = await islandWithPhones();
+  await world.report('FLAG_RED');
+  const phone = await world.phone({
+    clockOffMinutes: 10,
+    network: only('/health', () => new Promise(() => {})),
+  });
+  expect([phone.today().level, phone.shown().status.reports]).toEqual(['ELEVATED', 'checking']);
+});
+
 test('a correction moves a queued report with it, so that it keeps its age, guard and undo', async () => {
   const world = await islandWithPhones();
   const phone = await world.phone({ clockOffMinutes: 186, network: offline });

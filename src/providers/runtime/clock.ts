@@ -11,8 +11,11 @@ export interface Clock {
   /** For stamps that the phone makes itself, which thereby move with each new correction. */
   phoneNow(): Date;
   corrected(phoneTime: IsoTime): IsoTime;
-  /** Corrects the clock if a reply's `Date` calls it into doubt. Resolves to whether the two now agree. */
-  agreeWith(date: Date | undefined): Promise<boolean>;
+  /**
+   * Hands `keep` whether a reply's `Date` agrees with the clock, at once, so that a warning waits for nothing.
+   * If it does not, corrects the clock, and calls `keep` again if it then does. Resolves to the last answer.
+   */
+  check(date: Date | undefined, keep: (agreed: boolean) => Promise<unknown>): Promise<boolean>;
 }
 
 const agree = (first: Date, second: Date): boolean =>
@@ -36,11 +39,16 @@ export function createClock(
     return true;
   }
 
-  async function agreeWith(date: Date | undefined): Promise<boolean> {
-    if (!date || agree(date, now())) return true;
+  async function check(
+    date: Date | undefined,
+    keep: (agreed: boolean) => Promise<unknown>,
+  ): Promise<boolean> {
+    const agreed = !date || agree(date, now());
+    await keep(agreed);
+    if (agreed) return true;
     await attempts.run('clock', correct);
-    return agree(date, now());
+    return agree(date, now()) && check(date, keep);
   }
 
-  return { now, phoneNow, corrected: (phoneTime) => shifted(phoneTime, correctionMs()), agreeWith };
+  return { now, phoneNow, corrected: (phoneTime) => shifted(phoneTime, correctionMs()), check };
 }

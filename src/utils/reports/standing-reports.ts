@@ -46,6 +46,13 @@ function goneFrom(
   };
 }
 
+/** Whether a later list of its beach had room for an own report. The list's copy then stands in, or it is gone. */
+function isLeftToList({ beachId, movedAt }: OwnReport, lists: HeardReports['lists']): boolean {
+  const list = lists[beachId];
+  if (!list?.checkedAt || list.reports.length >= REPORT_RULES.listedPerBeach) return false;
+  return movedAt < shifted(list.checkedAt, -FEED_LAG_MS);
+}
+
 /** The one account of the island's reports, newest first, from which every level, list and new mark follows. */
 export function standingReports(
   { feed, lists, own, correctionMs }: HeardReports,
@@ -63,7 +70,8 @@ export function standingReports(
   const mine = own.flatMap((report) => {
     const { stands, owes } = stateOf(report);
     const copy = standing({ ...report, createdAt: shifted(report.createdAt, correctionMs) }, owes === 'POST');
-    return stands && (copy.unsent || !isGone(copy, report.movedAt)) ? copy : [];
+    const outdated = !copy.unsent && (isGone(copy, report.movedAt) || isLeftToList(report, lists));
+    return stands && !outdated ? copy : [];
   });
   const listed = Object.values(lists).flatMap(({ reports, checkedAt }) =>
     reports.filter((report) => !isGone(report, checkedAt)),

@@ -51,6 +51,7 @@ export async function press(...labels) {
 
 export const wait = (seconds) => happen(() => jest.advanceTimersByTimeAsync(seconds * 1000));
 export const serve = (options) => device.server.reset({ now: NOW, weather: ONSHORE, ...options });
+export const level = () => library.screen.getByTestId('level');
 export const today = () => library.screen.getByTestId('today');
 
 export async function leaveAndReturn() {

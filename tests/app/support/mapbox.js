@@ -3,8 +3,9 @@ const { NativeModules } = require('react-native');
 
 require('@rnmapbox/maps/setup-jest');
 
-// The package's own stand-in leaves this one out.
-NativeModules.RNMBXModule.EventTypes.MapLoadingError = 'MapLoadingError';
+// The package's own stand-in leaves these out.
+for (const name of ['MapLoadingError', 'CameraChanged']) NativeModules.RNMBXModule.EventTypes[name] = name;
+jest.spyOn(require('react-native'), 'findNodeHandle', 'get').mockReturnValue(() => 1);
 
 const stops = [];
 NativeModules.RNMBXCameraModule.updateCameraStop = async (_view, stop) => void stops.push(stop);

@@ -1,3 +1,5 @@
+require('react-native-gesture-handler/jestSetup');
+
 // The preset's views have no size, and the outline map draws nothing without one.
 jest.mock('react-native/Libraries/Components/View/View', () => {
   const view = jest.requireActual('@react-native/jest-preset/jest/mocks/View');
@@ -5,6 +7,12 @@ jest.mock('react-native/Libraries/Components/View/View', () => {
   return view;
 });
 
+jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('expo-linking', () => ({
+  ...jest.requireActual('expo-linking'),
+  createURL: (path) => `jellyfish://${path}`,
+  addEventListener: () => ({ remove() {} }),
+}));
 jest.mock('@shopify/flash-list', () => ({ FlashList: require('react-native').FlatList }));
 jest.mock('@gorhom/bottom-sheet', () => {
   const { View } = require('react-native');

@@ -34,6 +34,17 @@ test('an open beach’s list and level follow other phones within five minutes',
   });
 });
 
+test('an own flag that the server no longer has leaves its sender’s list', async () => {
+  const world = await islandWithPhones();
+  const phone = await world.phone();
+  await phone.open();
+  await phone.send('FLAG_GREEN');
+  const [{ id, deleteSecret }] = phone.own();
+  await world.call({ method: 'DELETE', url: `/reports/${id}`, headers: { 'x-delete-secret': deleteSecret } });
+  await world.pass(5);
+  expect(phone.list()).toEqual([]);
+});
+
 test('once the feed is 15 minutes old, all-clears stop counting and warnings do not', async () => {
   const world = await islandWithPhones();
   await Promise.all([

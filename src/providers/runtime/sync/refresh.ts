@@ -40,16 +40,17 @@ export function createRefresh(
   async function fetchForecast(): Promise<boolean> {
     const reply = await client.getForecast();
     if (reply.kind !== 'ok') return false;
-    const agreed = await clock.agreeWith(reply.date);
     const wasSample = stores.forecast.getState().held?.sample ?? reply.value.sample;
-    await stores.forecast.update(({ held }) => {
-      const merged = mergeReply(held, reply.value, addDays(islandDate(clock.now()), -1));
-      // A slow clock that could not be corrected must not revive weather that the server knows to be old.
-      const days = merged.days.filter(
-        (row) => agreed || ageMs(row.fetchedAt, reply.date!) <= FORECAST_RULES.maxAgeMs,
-      );
-      return { held: { ...merged, days } };
-    });
+    await clock.check(reply.date, (agreed) =>
+      stores.forecast.update(({ held }) => {
+        const merged = mergeReply(held, reply.value, addDays(islandDate(clock.now()), -1));
+        // A slow clock that is not corrected must not revive weather that the server knows to be old.
+        const days = merged.days.filter(
+          (row) => agreed || ageMs(row.fetchedAt, reply.date!) <= FORECAST_RULES.maxAgeMs,
+        );
+        return { held: { ...merged, days } };
+      }),
+    );
     if (wasSample !== reply.value.sample) await forgetReports();
     return true;
   }
@@ -95,11 +96,11 @@ export function createRefresh(
       const reply = await get();
       if (reply.kind !== 'ok') return false;
       // Whether the clock or a cache is at fault, the reply's age is then unknown. Its warnings still count.
-      const agreed = await clock.agreeWith(reply.date);
-      await stores.reports.update((cache) =>
-        aged({ ...cache, ...keep(reply.value, agreed ? askedAt : null, cache) }),
+      return clock.check(reply.date, (agreed) =>
+        stores.reports.update((cache) =>
+          aged({ ...cache, ...keep(reply.value, agreed ? askedAt : null, cache) }),
+        ),
       );
-      return agreed;
     }
     return { key, everyMs: REPORT_RULES.feedRefreshEveryMs, request };
   }
