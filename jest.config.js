@@ -20,6 +20,8 @@ const phone = (platform, ...names) => ({
   setupFiles: ['jest', 'phone', 'screen'].map((part) => `<rootDir>/tests/app/support/${part}-setup.js`),
   moduleNameMapper: {
     '^@/(.*)$': '<rootDir>/src/$1',
+    // Metro takes its source, whose worklets differ from those of its CommonJS build.
+    '^@gorhom/bottom-sheet$': '<rootDir>/node_modules/@gorhom/bottom-sheet/src',
     // Metro finds a picture by its density's suffix, and Jest does not.
     '/assets/pins/([a-z-]+)\\.png$': '<rootDir>/assets/pins/$1@3x.png',
   },

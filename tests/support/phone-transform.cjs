@@ -1,7 +1,7 @@
 const { transformSync } = require('esbuild');
 
 /** Flow types, Reanimated's worklets, and mocks to hoist. */
-const NEEDS_BABEL = /@flow\b|['"]worklet['"]|\bjest\.mock\(/;
+const NEEDS_BABEL = /@flow\b|['"](worklet|react-native-reanimated)['"]|\bjest\.mock\(/;
 
 /**
  * Our own code passes through the preset's Babel, as in a release. Most library files only need their
