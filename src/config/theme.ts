@@ -90,8 +90,8 @@ export const FONTS = { regular: 'Atkinson-Regular', bold: 'Atkinson-Bold' } as c
 
 /** `maxScale` stops text that is already large from breaking within a word when the user enlarges it. */
 export const TYPE = {
-  display: { size: 40, bold: true, maxScale: 1.1 },
-  title: { size: 26, bold: true, maxScale: 1.35 },
+  display: { size: 40, bold: true, maxScale: 1.05 },
+  title: { size: 26, bold: true, maxScale: 1.15 },
   barTitle: { size: 22, bold: true, maxScale: 1.35 },
   heading: { size: 19, bold: true, maxScale: 2 },
   body: { size: 17, bold: false, maxScale: 2.5 },

@@ -16,7 +16,7 @@ const SCREENS = [
 const NEARBY_AXE_RULES = { 'label-content-name-mismatch': { enabled: false } };
 
 async function open(path, settings) {
-  const { phone } = await island();
+  const { phone } = await island({ marks: [{ beachId: 'cala-bona', date: '2026-08-09' }] });
   const page = await phone(path, { position: MILLOR, onboarded: path !== '/onboarding', ...settings });
   await page.waitForFunction(() => localStorage.forecast && localStorage.reports);
   if (path.startsWith('/beach')) {

@@ -63,7 +63,7 @@ test('a double tap picks nothing in the sheet, undoes no report and does not pas
   await page.setViewportSize({ width: 390, height: 844 });
   await page.getByRole('radio', { name: 'Jellyfish seen' }).click();
   await doubleTap(button(page, 'Send'), { down: 0.1 });
-  await page.getByRole('dialog').getByTestId('receipt-SENT').waitFor();
+  await page.getByRole('dialog').getByTestId('receipt').filter({ hasText: 'Thanks' }).waitFor();
 
   // Back lies under this corner.
   await doubleTap(page.getByTestId('sheet-backdrop'), { across: 0.06, down: 0.035 });

@@ -28,6 +28,7 @@ test.each([
 ])('%s keeps "%s" in sight on a small phone with large text', async (path, name) => {
   const page = await open(path, { ...SMALL, onboarded: path !== '/onboarding' });
   const control = page.getByRole('button', { name });
+  if (path === '/nearby') await page.getByTestId('beach-row').first().waitFor();
   await enlargeText(page);
   expect(await isInSight(control)).toBe(true);
   await scrollToEnd(page);
@@ -95,7 +96,7 @@ test.each(['light', 'dark'])(
   },
 );
 
-test.each(['/nowhere', '/_sitemap', '//guide', '/beach/%E0'])(
+test.each(['/nowhere', '/_sitemap', '//nowhere', '/beach/%E0'])(
   '%s leads nowhere, and then to the map',
   async (path) => {
     const page = await open(path);
@@ -104,6 +105,10 @@ test.each(['/nowhere', '/_sitemap', '//guide', '/beach/%E0'])(
     await page.getByRole('searchbox').waitFor();
   },
 );
+
+test('a doubled slash opens the screen that was meant', async () => {
+  await (await open('//guide')).see('Five species to know');
+});
 
 test('a screen that fails to draw gives first aid, 112 and a way back', async () => {
   const page = await open('/settings');

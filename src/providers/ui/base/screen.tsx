@@ -50,7 +50,10 @@ export function Screen({ footer, children, ...header }: ScreenProps): ReactNode 
         </Head>
       )}
       <View style={[layout.fill, sides]}>
-        <View style={[layout.column, styles.header, { borderColor: scrolled ? line : ground }]}>
+        <View
+          testID="header"
+          style={[layout.column, styles.header, { borderColor: scrolled ? line : ground }]}
+        >
           <Header {...header} />
         </View>
         <View style={[layout.fill, layout.column]}>

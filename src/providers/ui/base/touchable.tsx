@@ -16,6 +16,12 @@ export function Touchable({
       ref={ref}
       role="button"
       onPress={(event) => accepts(event) && onPress?.(event)}
+      onKeyDown={(event) => {
+        // react-native-web lets the space bar press only buttons.
+        if (rest.role !== 'radio' || event.nativeEvent.key !== ' ') return;
+        event.preventDefault();
+        onPress?.(event as never);
+      }}
       style={({ pressed }) => [
         styles.target,
         style,
