@@ -27,7 +27,7 @@ export const TASKS = {
   'test:release': { before: BUILD, command: jest('release') },
   'test:real-data': { command: jest('real-data') },
   bench: { before: BUILD, command: ['node', 'scripts/bench/run.ts'] },
-  profile: { before: [BUILD_SERVER], command: ['node', 'scripts/bench/web/profile.ts'] },
+  profile: { before: BUILD, command: ['node', 'scripts/bench/web/profile.ts'] },
   hindcast: { command: ['node', 'scripts/hindcast.ts'] },
   beaches: { command: ['node', 'scripts/beaches/derive.ts'] },
 };
