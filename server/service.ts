@@ -6,7 +6,7 @@ import { DatabaseHealth } from './database-health.ts';
 import { openDatabase } from './database.ts';
 import { Forecaster } from './forecast/forecaster.ts';
 import { setCommonHeaders } from './http/common-headers.ts';
-import { LimitedResponse, limitConnections } from './http/connections.ts';
+import { dropIfClosed, LimitedResponse, limitConnections } from './http/connections.ts';
 import { errorHandler, MAX_BODY_BYTES, NOT_FOUND, refuse } from './http/errors.ts';
 import { addHealthRoute } from './http/health-route.ts';
 import { addIslandRoutes } from './http/island-routes.ts';
@@ -55,32 +55,33 @@ export function createService(options: ServiceOptions): Service {
   const sweeper = new Sweeper(storage);
   const context = { ...options, ...storage, forecaster, intake: new Intake(storage) };
 
-  const onError = errorHandler(log, storage.databaseHealth);
+  const answerError = errorHandler(log, storage.databaseHealth);
+  const onError: typeof answerError = (error, request, reply) => {
+    setCommonHeaders(reply, now());
+    answerError(error, request, reply);
+  };
   const app = Fastify({
     // Fastify's own log would hold addresses and beach paths.
     logger: false,
     bodyLimit: MAX_BODY_BYTES,
     forceCloseConnections: true,
-    // A malformed address is refused before any hook runs.
-    frameworkErrors(error, request, reply) {
-      setCommonHeaders(reply, now());
-      onError(error, request, reply);
-    },
+    frameworkErrors: onError,
     http: { ServerResponse: LimitedResponse },
     rewriteUrl: webDir ? appPageOrUrl : undefined,
   });
-  limitConnections(app);
-  app.addHook('onRequest', (_request, reply, done) => {
-    setCommonHeaders(reply, now());
-    done();
-  });
+  limitConnections(app.server);
   app.removeContentTypeParser('text/plain');
   app.setErrorHandler(onError);
   addIslandRoutes(app, context);
-  addReportRoutes(app, context);
-  addHealthRoute(app, context);
-  if (webDir) app.register(webRoutes, { webDir });
-  else app.setNotFoundHandler((_request, reply) => refuse(reply, NOT_FOUND));
+  // A scope of their own, so that their hooks do not slow the shared replies.
+  app.register(async (others) => {
+    others.addHook('onRequest', dropIfClosed);
+    others.addHook('onRequest', async (_request, reply) => setCommonHeaders(reply, now()));
+    addReportRoutes(others, context);
+    addHealthRoute(others, context);
+    if (webDir) others.register(webRoutes, { webDir });
+    else others.setNotFoundHandler((_request, reply) => refuse(reply, NOT_FOUND));
+  });
 
   return {
     app,

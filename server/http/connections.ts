@@ -1,7 +1,7 @@
-import { type IncomingMessage, ServerResponse } from 'node:http';
+import { type IncomingMessage, type Server, ServerResponse } from 'node:http';
 import type { Socket } from 'node:net';
 
-import type { FastifyInstance } from 'fastify';
+import type { onRequestHookHandler } from 'fastify';
 
 import { SECOND_MS } from '../../src/config/durations.ts';
 
@@ -45,13 +45,13 @@ export class LimitedResponse<Request extends IncomingMessage> extends ServerResp
   }
 }
 
-export function limitConnections(app: FastifyInstance): void {
-  const { server } = app;
-  // The request that went over a limit is already on its way to its route.
-  app.addHook('onRequest', (request, reply, done) => {
-    if (request.socket.destroyed) reply.hijack();
-    done();
-  });
+/** The request that went over a limit is already on its way to its route, and must change nothing there. */
+export const dropIfClosed: onRequestHookHandler = (request, reply, done) => {
+  if (request.socket.destroyed) reply.hijack();
+  done();
+};
+
+export function limitConnections(server: Server): void {
   server.maxConnections = CONNECTION_LIMITS.connections;
   // Node drops further headers silently, which could hide the sender. One more lets `admit` see the excess.
   server.maxHeadersCount = CONNECTION_LIMITS.headers + 1;

@@ -7,6 +7,7 @@ import type { FastifyReply, FastifyRequest } from 'fastify';
 import { SECOND_MS } from '../../src/config/durations.ts';
 import type { Clock } from '../context.ts';
 import type { Pacer } from '../pacer.ts';
+import { commonHeaders } from './common-headers.ts';
 
 const ENCODINGS = ['gzip'];
 
@@ -45,6 +46,7 @@ export function sharedReply(
     // Weak, because both encodings share it.
     const unchangedHeaders = { etag: `W/${tag}`, 'cache-control': cacheControl, vary: 'accept-encoding' };
     const variant = (bytes: Buffer, encodingHeader = {}) => ({
+      status: 200,
       bytes,
       headers: {
         ...unchangedHeaders,
@@ -58,7 +60,7 @@ export function sharedReply(
       builtMs: now.getTime(),
       expiresMs,
       tag,
-      unchangedHeaders,
+      unchanged: { status: 304, bytes: undefined, headers: unchangedHeaders },
       plain: variant(plain),
       gzip: variant(gzipSync(plain), { 'content-encoding': 'gzip' }),
     };
@@ -74,13 +76,14 @@ export function sharedReply(
     }
 
     // These routes carry nearly all the traffic, and their bytes need nothing more from Fastify.
-    const response = reply.hijack().raw;
-    if (request.headers['if-none-match']?.includes(cached.tag)) {
-      response.writeHead(304, cached.unchangedHeaders).end();
-      return;
-    }
-    const gzip = negotiate(request.headers['accept-encoding'] ?? '', ENCODINGS) !== null;
-    const { headers, bytes } = gzip ? cached.gzip : cached.plain;
-    response.writeHead(200, headers).end(bytes);
+    const { unchanged, gzip, plain } = cached;
+    const accepted = negotiate(request.headers['accept-encoding'] ?? '', ENCODINGS) ? gzip : plain;
+    const { status, headers, bytes } = request.headers['if-none-match']?.includes(cached.tag)
+      ? unchanged
+      : accepted;
+    reply
+      .hijack()
+      .raw.writeHead(status, Object.assign(commonHeaders(now), headers))
+      .end(bytes);
   };
 }

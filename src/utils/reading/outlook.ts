@@ -1,5 +1,14 @@
 import { HOUR_MS } from '../../config/durations.ts';
-import type { Beach, ForecastDay, IsoDate, Reading, Reason, Report, Sighting } from '../../config/model.ts';
+import type {
+  Beach,
+  ForecastDay,
+  IsoDate,
+  IsoTime,
+  Reading,
+  Reason,
+  Report,
+  Sighting,
+} from '../../config/model.ts';
 import { FORECAST_RULES } from '../../config/rules.ts';
 import { ageMs, isFresh } from '../time/age.ts';
 import { addDays, monthOf } from '../time/calendar.ts';
@@ -16,8 +25,7 @@ export interface ReadingInputs {
 
 interface AgedRow {
   row: ForecastDay;
-  ageMs: number;
-  usable: boolean;
+  age: { ms: number; usable: boolean };
 }
 
 /** What all beaches share on one date. */
@@ -33,14 +41,20 @@ function outlookDays(rows: readonly ForecastDay[], today: IsoDate, now: Date): O
     const date = addDays(today, ahead);
     byDate.set(date, { date, season: seasonReason(monthOf(date)), rowsByCell: new Map() });
   }
+  // Most rows share one time, and parsing it is slow.
+  const ages = new Map<IsoTime, AgedRow['age']>();
   for (const row of rows) {
+    const { cellId, fetchedAt } = row;
     const rowsByCell = byDate.get(row.date)?.rowsByCell;
     if (!rowsByCell || !isComplete(row)) continue;
-    const rival = rowsByCell.get(row.cellId);
-    if (!rival || Date.parse(row.fetchedAt) > Date.parse(rival.row.fetchedAt)) {
-      const usable = isFresh(row.fetchedAt, FORECAST_RULES.maxAgeMs, now);
-      rowsByCell.set(row.cellId, { row, ageMs: ageMs(row.fetchedAt, now), usable });
-    }
+    const rival = rowsByCell.get(cellId);
+    if (rival && !(Date.parse(fetchedAt) > Date.parse(rival.row.fetchedAt))) continue;
+    if (!ages.has(fetchedAt))
+      ages.set(fetchedAt, {
+        ms: ageMs(fetchedAt, now),
+        usable: isFresh(fetchedAt, FORECAST_RULES.maxAgeMs, now),
+      });
+    rowsByCell.set(cellId, { row, age: ages.get(fetchedAt)! });
   }
   return [...byDate.values()];
 }
@@ -64,7 +78,7 @@ function forecastReading(
   const aged = day.rowsByCell.get(beach.cellId);
   const reasons: Reason[] = [];
   let score: number | null = null;
-  if (aged?.usable) {
+  if (aged?.age.usable) {
     const wind = windReason(aged.row, beach.facingDeg);
     const swell = swellReason(aged.row, beach.facingDeg);
     if (wind) reasons.push(wind);
@@ -81,7 +95,7 @@ function forecastReading(
     score,
     reasons,
     computedAt,
-    sourceAgeHours: aged ? aged.ageMs / HOUR_MS : null,
+    sourceAgeHours: aged ? aged.age.ms / HOUR_MS : null,
     datedAt: aged ? aged.row.fetchedAt : null,
   };
 }
