@@ -8,7 +8,7 @@ import { BEACHES } from '@/config/beaches';
 import type { Reading, SeenNearby } from '@/config/model';
 import { SYNC_RULES } from '@/config/rules';
 import type { DataStatus } from '@/utils/reading/data-status';
-import { outlooksFor } from '@/utils/reading/outlook';
+import { applyReports, outlooksFor } from '@/utils/reading/outlook';
 import { seenNearbyFor } from '@/utils/reading/seen-nearby';
 import { marksLeftBy, type StandingReport, standingReports } from '@/utils/reports/standing-reports';
 
@@ -44,6 +44,7 @@ export function createReadings(basics: Basics): ReadingsSource {
   const step = {
     all: remembered<Readings>(),
     standing: remembered<Readings['standing']>(),
+    scored: remembered<Readings['outlooks']>(),
     outlooks: remembered<Readings['outlooks']>(),
     seenNearby: remembered<Readings['seenNearby']>(),
   };
@@ -60,9 +61,16 @@ export function createReadings(basics: Basics): ReadingsSource {
     const standing = step.standing([feed, lists, own, correctionMs, now], (last) =>
       keepValue(last, standingReports({ feed, lists, own, correctionMs }, now)),
     );
-    const outlooks = step.outlooks([held, standing, now], (last) => {
-      const inputs = { days: [], sightings: [], ...held, reports: standing.filter(({ counts }) => counts) };
-      return keepMap(last, outlooksFor(BEACHES, inputs, now), keepOutlook);
+    const scored = step.scored([held, now], (last) =>
+      keepMap(
+        last,
+        outlooksFor(BEACHES, { days: [], sightings: [], ...held, reports: [] }, now),
+        keepOutlook,
+      ),
+    );
+    const outlooks = step.outlooks([scored, standing, now], (last) => {
+      const counted = standing.filter(({ counts }) => counts);
+      return keepMap(last, applyReports(new Map(scored), counted, now), keepOutlook);
     });
     const seenNearby = step.seenNearby([recent, standing, now], (last) => {
       const marks = [...(recent?.marks ?? []), ...marksLeftBy(standing, now)];

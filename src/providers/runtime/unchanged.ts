@@ -37,7 +37,7 @@ function readsTheSame(before: Reading, next: Reading): boolean {
 }
 
 export function keepOutlook(before: Reading[] | undefined, next: Reading[]): Reading[] {
-  if (!before) return next;
+  if (!before || before === next) return next;
   const kept = next.map((reading, day) => (readsTheSame(before[day]!, reading) ? before[day]! : reading));
   return kept.every((reading, day) => reading === before[day]) ? before : kept;
 }

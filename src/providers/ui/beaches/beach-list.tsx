@@ -1,6 +1,14 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { NavigationAwareActivity } from 'expo-router';
-import { type ReactElement, type ReactNode, useEffect, useMemo, useRef, useState } from 'react';
+import {
+  type ReactElement,
+  type ReactNode,
+  useDeferredValue,
+  useEffect,
+  useMemo,
+  useRef,
+  useState,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { BeachRow } from './beach-row';
@@ -16,8 +24,17 @@ import type { Beach, Reading, SeenNearby } from '@/config/model';
 import { SPACE } from '@/config/theme';
 import { type DataStatus, olderText } from '@/utils/reading/data-status';
 
+interface Row {
+  beach: Beach;
+  km?: number;
+}
+
+/** A screenful. These are drawn at once and unmeasured, and the recycled rest follows after the paint. */
+const FIRST_ROWS = 8;
+const NO_ROWS: readonly Row[] = [];
+
 interface Props {
-  rows: readonly { beach: Beach; km?: number }[];
+  rows: readonly Row[];
   /** What the rows answer. When it changes, the list goes back to its top. */
   topic?: string | null;
   outlooks: ReadonlyMap<string, readonly Reading[]>;
@@ -60,13 +77,34 @@ function List({
   const [pinned, setPinned] = useState(false);
   const headerHeight = useRef(0);
 
-  const list = useRef<FlashListRef<Props['rows'][number]>>(null);
+  const list = useRef<FlashListRef<Row>>(null);
   const shownTopic = useRef(topic);
   useEffect(() => {
     // Effects also run again when the list is uncovered.
     if (shownTopic.current !== topic) list.current?.scrollToOffset({ offset: 0, animated: false });
     shownTopic.current = topic;
   }, [topic]);
+
+  const rest = useMemo(() => rows.slice(FIRST_ROWS), [rows]);
+  const settledRest = useDeferredValue(rest, NO_ROWS);
+
+  function drawRow(row: Row, key?: number): ReactElement {
+    const outlook = outlooks.get(row.beach.id)!;
+    return (
+      <BeachRow
+        key={key}
+        {...row}
+        outlook={outlook}
+        seen={seenNearby?.get(row.beach.id)}
+        day={day}
+        detail={withReasons ? 'reason' : 'place'}
+        loading={status?.loading}
+        dated={status && olderText(outlook[day]!, status, words)}
+        onOpen={onOpen}
+        style={rowStyle}
+      />
+    );
+  }
 
   const days = rows[0] && (
     <View style={[styles.days, { borderColor: line, backgroundColor: ground }]}>
@@ -79,32 +117,17 @@ function List({
         {...LIST_BEHAVIOUR}
         {...refresh}
         ref={list}
-        data={rows}
-        renderItem={({ item }) => {
-          const outlook = outlooks.get(item.beach.id)!;
-          return (
-            <BeachRow
-              {...item}
-              outlook={outlook}
-              seen={seenNearby?.get(item.beach.id)}
-              day={day}
-              detail={withReasons ? 'reason' : 'place'}
-              loading={status?.loading}
-              dated={status && olderText(outlook[day]!, status, words)}
-              onOpen={onOpen}
-              style={rowStyle}
-            />
-          );
-        }}
+        data={rest.length > 0 ? settledRest : NO_ROWS}
+        renderItem={({ item }) => drawRow(item)}
         ListHeaderComponent={
           <>
             <View onLayout={({ nativeEvent }) => void (headerHeight.current = nativeEvent.layout.height)}>
               {header}
             </View>
-            {days}
+            {days ?? empty}
+            {rows.slice(0, FIRST_ROWS).map(drawRow)}
           </>
         }
-        ListEmptyComponent={empty}
         ListFooterComponent={rows.length > 0 ? ForecastFooter : null}
         ListFooterComponentStyle={styles.footer}
         contentContainerStyle={layout.gutter}
