@@ -68,7 +68,7 @@ export function createOutbox({ client, device, stores, clock, attempts }: Basics
       const answer = await (owes === 'POST' ? post(report) : withdraw(report));
       if (!answer) return false;
       await move(report.id, answer);
-      await refresh.reportsAnew();
+      device.afterPaint(refresh.reportsAnew);
       return true;
     });
   }

@@ -1,8 +1,10 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { NavigationAwareActivity } from 'expo-router';
 import {
+  Fragment,
   type ReactElement,
   type ReactNode,
+  useCallback,
   useDeferredValue,
   useEffect,
   useMemo,
@@ -88,23 +90,25 @@ function List({
   const rest = useMemo(() => rows.slice(FIRST_ROWS), [rows]);
   const settledRest = useDeferredValue(rest, NO_ROWS);
 
-  function drawRow(row: Row, key?: number): ReactElement {
-    const outlook = outlooks.get(row.beach.id)!;
-    return (
-      <BeachRow
-        key={key}
-        {...row}
-        outlook={outlook}
-        seen={seenNearby?.get(row.beach.id)}
-        day={day}
-        detail={withReasons ? 'reason' : 'place'}
-        loading={status?.loading}
-        dated={status && olderText(outlook[day]!, status, words)}
-        onOpen={onOpen}
-        style={rowStyle}
-      />
-    );
-  }
+  const drawRow = useCallback(
+    ({ item }: { item: Row }) => {
+      const outlook = outlooks.get(item.beach.id)!;
+      return (
+        <BeachRow
+          {...item}
+          outlook={outlook}
+          seen={seenNearby?.get(item.beach.id)}
+          day={day}
+          detail={withReasons ? 'reason' : 'place'}
+          loading={status?.loading}
+          dated={status && olderText(outlook[day]!, status, words)}
+          onOpen={onOpen}
+          style={rowStyle}
+        />
+      );
+    },
+    [outlooks, seenNearby, day, withReasons, status, words, onOpen, rowStyle],
+  );
 
   const days = rows[0] && (
     <View style={[styles.days, { borderColor: line, backgroundColor: ground }]}>
@@ -118,14 +122,16 @@ function List({
         {...refresh}
         ref={list}
         data={rest.length > 0 ? settledRest : NO_ROWS}
-        renderItem={({ item }) => drawRow(item)}
+        renderItem={drawRow}
         ListHeaderComponent={
           <>
             <View onLayout={({ nativeEvent }) => void (headerHeight.current = nativeEvent.layout.height)}>
               {header}
             </View>
             {days ?? empty}
-            {rows.slice(0, FIRST_ROWS).map(drawRow)}
+            {rows.slice(0, FIRST_ROWS).map((item, place) => (
+              <Fragment key={place}>{drawRow({ item })}</Fragment>
+            ))}
           </>
         }
         ListFooterComponent={rows.length > 0 ? ForecastFooter : null}
