@@ -52,8 +52,10 @@ export function levelOf(score: number | null): Level {
   return score >= SCORE_RULES.watchFrom ? 'WATCH' : 'LOW';
 }
 
-/** Highest first. The sort is stable, so ties keep their order. */
-export function byPoints(first: Reason, second: Reason): number {
-  const gap = second.points - first.points;
-  return gap > ROUNDING_SLACK || gap < -ROUNDING_SLACK ? gap : 0;
+/** Keeps the highest first, and ties in the order that they came. Without a JIT, `sort` is far slower. */
+export function addByPoints(reasons: Reason[], reason: Reason): void {
+  const beaten = reason.points - ROUNDING_SLACK;
+  let place = reasons.length;
+  for (; place > 0 && reasons[place - 1]!.points < beaten; place--) reasons[place] = reasons[place - 1]!;
+  reasons[place] = reason;
 }

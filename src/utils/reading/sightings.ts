@@ -62,8 +62,7 @@ export function indexSightings(sightings: readonly Sighting[], today: IsoDate): 
 /** A sighting as it bears on one beach. */
 interface NearSighting extends NamedSighting {
   sting: number;
-  /** What it would add on the day that it was made. */
-  freshPoints: number;
+  pointsToday: number;
 }
 
 function sightingsNear(beach: Point, index: SightingIndex): NearSighting[] {
@@ -72,12 +71,11 @@ function sightingsNear(beach: Point, index: SightingIndex): NearSighting[] {
   const near: NearSighting[] = [];
   for (let place = 0; place < inBand.length; place++) {
     const sighting = inBand[place]!;
-    if (lon < sighting.west || lon > sighting.east) continue;
+    if (lon < sighting.west || lon > sighting.east || lat < sighting.south || lat > sighting.north) continue;
     const km = haversineKm(beach, sighting);
     const { taxon, daysAgo, sting } = sighting;
-    const freshPoints = basePoints - lossPerKm * km;
-    if (km <= withinKm && freshPoints > lossPerDay * daysAgo)
-      near.push({ taxon, km, daysAgo, sting, freshPoints });
+    const pointsToday = basePoints - lossPerKm * km - lossPerDay * daysAgo;
+    if (km <= withinKm && pointsToday > 0) near.push({ taxon, km, daysAgo, sting, pointsToday });
   }
   return near;
 }
@@ -90,12 +88,12 @@ function reasonOn(daysAhead: number, near: readonly NearSighting[]): Reason<'SIG
   // Of those with the worst sting, the strongest.
   let worst: NearSighting | undefined;
   let worstPoints = 0;
+  const faded = lossPerDay * daysAhead;
+  const oldestDaysAgo = withinDays - daysAhead;
   for (let place = 0; place < near.length; place++) {
     const sighting = near[place]!;
-    const age = sighting.daysAgo + daysAhead;
-    if (age > withinDays) continue;
-    const points = sighting.freshPoints - lossPerDay * age;
-    if (points <= 0) continue;
+    const points = sighting.pointsToday - faded;
+    if (points <= 0 || sighting.daysAgo > oldestDaysAgo) continue;
     sum += points;
     count++;
     if (points > strongestPoints) {
