@@ -67,7 +67,8 @@ export default defineConfig([
   globalIgnores(['dist', '.node', '.expo', '.cache', 'ios', 'android', 'coverage']),
   expo,
   {
-    settings: { 'import/resolver': { typescript: true } },
+    // Following imports into the libraries took most of the time, and `tsc` checks their names.
+    settings: { 'import/resolver': { typescript: true }, 'import/ignore': ['node_modules'] },
     rules: {
       'import/no-restricted-paths': ['error', { zones }],
       'import/no-cycle': ['error', { ignoreExternal: true }],

@@ -45,6 +45,7 @@ const node = (displayName, ...folders) => ({
 
 export default {
   testTimeout: 120_000,
+  maxWorkers: '100%',
   projects: [
     node('unit', 'src', 'scripts', 'tests/simulation'),
     node('server', 'server', 'tests/server'),

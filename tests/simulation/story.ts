@@ -15,7 +15,7 @@ async function swimmer(world, clockOffMinutes, hold) {
     return reply;
   }
   self.phone = await world.phone({ clockOffMinutes, network });
-  self.use = (name) => void (self.link = NETWORKS[name](hold));
+  self.switchTo = (name) => void (self.link = NETWORKS[name](hold));
   self.open = (beachId) => self.phone.open((self.beachId = beachId));
   await self.open(BEACH_IDS[0]);
   return self;
@@ -44,14 +44,14 @@ export async function play({ clocks, steps }) {
       expect(made.length).toBeLessThan(2);
       for (const report of made) sent.set(report.id, { ...report, tappedAt: world.now() });
     },
-    async undo({ phone, use }, { network }) {
-      if (network) use(network);
+    async undo({ phone, switchTo }, { network }) {
+      if (network) switchTo(network);
       if (phone.own().length > 0) await phone.undo();
     },
     strangerSends: async (_, { type, beachId }) =>
       hasRoom(beachId) && strangersUndos.push(await world.report(type, beachId)),
     strangerUndoes: () => strangersUndos.pop()?.(),
-    changeNetwork: ({ use }, { network }) => use(network),
+    changeNetwork: ({ switchTo }, { network }) => switchTo(network),
     deliverLate,
     changeClock(self, { clockOffMinutes }) {
       self.phone.clockOffMinutes = clockOffMinutes;
@@ -70,7 +70,7 @@ export async function play({ clocks, steps }) {
     },
     fetchWeather: () => world.fetchWeather(),
     async catchUp(self) {
-      self.use('online');
+      self.switchTo('online');
       await deliverLate();
       await self.phone.refresh();
       // A feed may come from a cache, so only a later one proves a report gone.

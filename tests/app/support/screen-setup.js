@@ -1,5 +1,3 @@
-require('react-native-gesture-handler/jestSetup');
-
 // The preset's views have no size, and the outline map draws nothing without one.
 jest.mock('react-native/Libraries/Components/View/View', () => {
   const view = jest.requireActual('@react-native/jest-preset/jest/mocks/View');
@@ -7,7 +5,7 @@ jest.mock('react-native/Libraries/Components/View/View', () => {
   return view;
 });
 
-jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock'));
+jest.mock('react-native-gesture-handler', () => ({ GestureHandlerRootView: require('react-native').View }));
 jest.mock('expo-linking', () => ({
   ...jest.requireActual('expo-linking'),
   createURL: (path) => `jellyfish://${path}`,
