@@ -34,7 +34,6 @@ export const arrivalAlerts: ArrivalAlerts = {
   async missingPermission(mode, channelName) {
     // First, because iOS reports location as refused to every app while it is off.
     if (!(await Location.hasServicesEnabledAsync())) return 'unavailable';
-    // eslint-disable-next-line import/namespace -- the rule misses this re-exported enum, which tsc finds
     const { AndroidImportance } = Notifications;
     // Android shows no notification prompt until a channel exists. Elsewhere there is none.
     const channel = await Notifications.setNotificationChannelAsync(CHANNEL, {
