@@ -149,7 +149,13 @@ test.each(['ios', 'android'])(
 );
 
 describe('a release', () => {
-  const exported = (platform) => ['export', '--platform', platform, '--output-dir', '.cache/refused-export'];
+  const exported = (platform, address) => [
+    'export',
+    '--platform',
+    platform,
+    '--output-dir',
+    `.cache/refused-export/${platform}-${address}`,
+  ];
   // What Xcode and Gradle run, on EAS too.
   const embedded = (platform) => [
     ...`export:embed --platform ${platform} --dev false --entry-file index.ts --bundle-output`.split(' '),
@@ -165,7 +171,7 @@ describe('a release', () => {
   ])('for %s with the server address %j stops and says why (%#)', async (platform, address, command) => {
     const { code, stdout, stderr } = await promisify(execFile)(
       process.execPath,
-      [EXPO, ...command(platform)],
+      [EXPO, ...command(platform, address)],
       {
         ...options,
         env: { ...env, EXPO_PUBLIC_API_URL: address },
