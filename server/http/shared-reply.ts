@@ -58,6 +58,7 @@ export function sharedReply(
     return {
       revision: options.source.revision,
       builtMs: now.getTime(),
+      datedSecond: Number.NaN,
       expiresMs,
       tag,
       unchanged: { status: 304, bytes: undefined, headers: unchangedHeaders },
@@ -75,15 +76,18 @@ export function sharedReply(
       cached = context.pacer.timed(() => encode(now));
     }
 
-    // These routes carry nearly all the traffic, and their bytes need nothing more from Fastify.
     const { unchanged, gzip, plain } = cached;
+    const second = Math.floor(nowMs / SECOND_MS);
+    if (cached.datedSecond !== second) {
+      cached.datedSecond = second;
+      for (const { headers } of [unchanged, gzip, plain]) Object.assign(headers, commonHeaders(now));
+    }
+
     const accepted = negotiate(request.headers['accept-encoding'] ?? '', ENCODINGS) ? gzip : plain;
     const { status, headers, bytes } = request.headers['if-none-match']?.includes(cached.tag)
       ? unchanged
       : accepted;
-    reply
-      .hijack()
-      .raw.writeHead(status, Object.assign(commonHeaders(now), headers))
-      .end(bytes);
+    // These routes carry nearly all the traffic, and their bytes need nothing more from Fastify.
+    reply.hijack().raw.writeHead(status, headers).end(bytes);
   };
 }
