@@ -4,7 +4,8 @@ import { setTimeout as sleep } from 'node:timers/promises';
 import { SECOND_MS } from '../src/config/durations.ts';
 import { isDatabaseError } from './database.ts';
 
-const SHARE_OF_TIME = 0.1;
+/** Parsing and answering the requests, which is not timed, can take twice as long again. */
+const SHARE_OF_TIME = 0.05;
 /** The share of this much quiet time is saved up, so that ordinary use never waits. */
 const SAVED_UP_MS = 2 * SECOND_MS;
 const LONGEST_REST_MS = 250;
