@@ -154,6 +154,19 @@ test('reports made beside sample weather never reach a live server', async () =>
   expect([phone.today().level, await live.get('/reports/active')]).toEqual(['WATCH', []]);
 });
 
+test('nor when the app is closed while it checks its clock against that server', async () => {
+  const demo = await islandWithPhones({ sample: true });
+  const { disk, send } = await demo.phone({ network: only('POST', offline) });
+  await send('FLAG_RED');
+  await demo.close();
+  const live = await islandWithPhones();
+  const network = only('/health', () => new Promise(() => {}));
+  const phone = await live.phone({ disk, network, clockOffMinutes: 10 });
+  phone.network = online;
+  await phone.restart();
+  expect([phone.today().level, await live.get('/reports/active')]).toEqual(['WATCH', []]);
+});
+
 test('only what has changed becomes a new object', async () => {
   const world = await islandWithPhones();
   await world.report('JELLYFISH_SEEN', 'es-trenc');

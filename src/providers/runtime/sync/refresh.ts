@@ -41,6 +41,8 @@ export function createRefresh(
     const reply = await client.getForecast();
     if (reply.kind !== 'ok') return false;
     const wasSample = stores.forecast.getState().held?.sample ?? reply.value.sample;
+    // First, since nothing would tell the old reports apart once the new weather is stored.
+    if (wasSample !== reply.value.sample) await forgetReports();
     await clock.check(reply.date, (agreed) =>
       stores.forecast.update(({ held }) => {
         const merged = mergeReply(held, reply.value, addDays(islandDate(clock.now()), -1));
@@ -51,7 +53,6 @@ export function createRefresh(
         return { held: { ...merged, days } };
       }),
     );
-    if (wasSample !== reply.value.sample) await forgetReports();
     return true;
   }
 
